@@ -1,0 +1,11 @@
+export { calculateEstimate } from './calculateEstimate';
+export { getAssumedValue } from './formula';
+export * from './inputs';
+export * from './landUnits';
+export * from './messages';
+export { parseNumberInput } from './parseNumberInput';
+export * from './period';
+export * from './stateRules';
+export * from './sumBenefits';
+export type * from './types';
+export * from './validation';
