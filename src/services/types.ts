@@ -17,6 +17,7 @@ export interface RulesFlags {
 }
 
 export interface RulesFlagsSource {
+  /** Rejects when the reply is slow, refused, too large or not a flags document. */
   fetchFlags(): Promise<RulesFlags>;
 }
 
@@ -54,6 +55,7 @@ export interface ClipboardWriter {
 }
 
 export interface TextSharer {
+  /** Opens the share sheet. Resolves when the user dismisses it, too. */
   shareText(text: string): Promise<void>;
 }
 
@@ -63,7 +65,10 @@ export interface Printer {
 }
 
 export interface Speaker {
-  /** Resolves when speech ends or is stopped, or at once when no on-device voice exists. */
+  /**
+   * Replaces any current speech. Resolves to `ended` when speech ends or is stopped, and to
+   * `noVoice` when no on-device voice of `languageCode` can speak. Never rejects.
+   */
   speak(text: string, languageCode: string): Promise<'ended' | 'noVoice'>;
   stop(): void;
 }

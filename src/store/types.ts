@@ -1,3 +1,5 @@
+import type { StoreApi } from 'zustand/vanilla';
+
 import type { Estimate, EstimateResult, Inputs, LandUnit } from '../engine';
 
 export interface Preferences {
@@ -66,15 +68,19 @@ export interface SavedEstimatesState {
   unreadableCount: number;
   /** Deleted estimates that `undoDeletes` would restore. */
   undoableCount: number;
+  /** Resolves once every record is loaded. Call it again to retry what could not be read. */
   hydrate(): Promise<void>;
   /** Saves all of `snapshots` under one label, or none of them. */
   saveEstimates(snapshots: EstimateSnapshot[], label: string | null): Promise<WriteOutcome>;
   /** Replaces a record's content, and keeps its id, label and `createdAt`. */
   replaceEstimate(id: string, snapshot: EstimateSnapshot): Promise<WriteOutcome>;
+  /** Leaves the checklists alone. Call `movePerson` to carry a person's ticks to `label`. */
   relabelEstimates(ids: string[], label: string | null): Promise<WriteOutcome>;
   /** Deletes a record. It can be restored until `UNDO_WINDOW_MS` after the latest delete. */
   deleteEstimate(id: string): Promise<WriteOutcome>;
+  /** After `writeFailed`, the same estimates stay undoable for another `UNDO_WINDOW_MS`. */
   undoDeletes(): Promise<WriteOutcome>;
+  /** Also removes the unreadable records and every checklist. */
   deleteAllEstimates(): Promise<WriteOutcome>;
 }
 
@@ -84,4 +90,23 @@ export interface RulesFlagsState {
   disabledSchemeIds: string[];
   /** Loads the cached flags, then fetches new ones. Never rejects. */
   refreshFlags(): Promise<void>;
+}
+
+/** Every action resolves after its write has finished, and none rejects. */
+export interface ChecklistsState {
+  /** Ticked document ids by `getPersonKey(label)`. It has no prototype, so any key is safe. */
+  tickedIdsByPerson: Record<string, string[]>;
+  hydrate(): Promise<void>;
+  setTicked(personKey: string, documentId: string, isTicked: boolean): Promise<WriteOutcome>;
+  /** Merges the ticks of `fromKey` into those of `toKey`, and removes `fromKey`. */
+  movePerson(fromKey: string, toKey: string): Promise<WriteOutcome>;
+  /** Removes the checklist of each person for whom `shouldRemove` returns true. */
+  removePeople(shouldRemove: (personKey: string) => boolean): Promise<WriteOutcome>;
+}
+
+export interface Stores {
+  preferences: StoreApi<PreferencesState>;
+  savedEstimates: StoreApi<SavedEstimatesState>;
+  rulesFlags: StoreApi<RulesFlagsState>;
+  checklists: StoreApi<ChecklistsState>;
 }

@@ -1,0 +1,28 @@
+import { RULES_VERSION, type Scheme } from '../rules';
+import { useRulesFlags } from './StoresContext';
+import type { RulesFlagsState } from './types';
+
+/** Versions are ISO dates, so they compare as strings. */
+function selectLatestVersion({ remoteRulesVersion }: RulesFlagsState): string {
+  return remoteRulesVersion !== null && remoteRulesVersion > RULES_VERSION
+    ? remoteRulesVersion
+    : RULES_VERSION;
+}
+
+export function isSchemeAvailable(scheme: Scheme, disabledSchemeIds: string[]): boolean {
+  return scheme.enabled && !disabledSchemeIds.includes(scheme.id);
+}
+
+export function useIsSchemeAvailable(scheme: Scheme): boolean {
+  return useRulesFlags((flags) => isSchemeAvailable(scheme, flags.disabledSchemeIds));
+}
+
+/** True when `rulesVersion` is older than the bundled pack or the remote one. */
+export function useHaveRulesChanged(rulesVersion: string): boolean {
+  return useRulesFlags((flags) => rulesVersion < selectLatestVersion(flags));
+}
+
+/** True when the remote pack is newer than the bundled one. */
+export function useIsUpdateAvailable(): boolean {
+  return useHaveRulesChanged(RULES_VERSION);
+}
