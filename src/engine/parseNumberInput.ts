@@ -1,4 +1,4 @@
-import { foldCharacters } from '../text/characters';
+import { foldCharacters } from './characters';
 import { SCALE_WORDS, UNIT_WORDS } from './numberWords';
 
 export type NumberInputError = 'empty' | 'invalid' | 'ambiguous';
@@ -35,8 +35,8 @@ function removeUnit(text: string, unit: string | undefined): string {
   if (unit !== '₹') return text.replace(unitSuffix, '$1').trim();
   return text
     .replace(new RegExp(`^${pattern} ?`), '')
-    .replace(/ ?\/[-–=]?(?= |$)/, '')
     .replace(/ only$/, '')
+    .replace(/ ?\/[-–=]?( (?=\D+$)|$)/, '$1')
     .replace(unitSuffix, '$1')
     .trim();
 }

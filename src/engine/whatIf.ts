@@ -25,6 +25,8 @@ const MAX_POINT_COUNT = 5;
 const SIGNIFICANT_DIGIT_COUNT = 3;
 /** The resolution of an input that has no `step`. */
 const DEFAULT_STEP = 0.01;
+/** How far a cap may move up to a rounder value, such as from 7,99,000 to 8,00,000. */
+const CAP_TOLERANCE = 0.005;
 const INTERVAL_MULTIPLIERS = [1, 2, 2.5, 5];
 
 function createAmountGetter(request: EstimateRequest, inputKey: string): AmountGetter {
@@ -40,9 +42,13 @@ function createAmountGetter(request: EstimateRequest, inputKey: string): AmountG
   };
 }
 
+function removeFloatError(value: number): number {
+  return Number(value.toFixed(4));
+}
+
 function roundValue({ min = 0, step = DEFAULT_STEP }: InputDef, value: number): number {
   const stepCount = Math.round((Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT)) - min) / step);
-  return Number((min + stepCount * step).toFixed(4));
+  return removeFloatError(min + stepCount * step);
 }
 
 /** Bisects over round values. Returns the passing value that is nearest to `failingValue`. */
@@ -69,15 +75,18 @@ function findMaxValue(input: InputDef, currentValue: number, getAmount: AmountGe
 function findCapValue(input: InputDef, maxValue: number, getAmount: AmountGetter): number | null {
   const finalAmountInr = getAmount(maxValue);
   const isCapped = (value: number) => getAmount(value) === finalAmountInr;
-  const capValue = findBoundary(input, maxValue, input.min ?? 0, isCapped);
+  const boundary = findBoundary(input, maxValue, input.min ?? 0, isCapped);
+  const rounderValue = roundValue(input, Number(boundary.toPrecision(SIGNIFICANT_DIGIT_COUNT - 1)));
+  const isNear = rounderValue >= boundary && rounderValue <= boundary * (1 + CAP_TOLERANCE);
+  const capValue = isNear ? rounderValue : boundary;
   return capValue < maxValue ? capValue : null;
 }
 
 /** Returns the smallest round interval that is at least `minInterval` and fits the input's step. */
-function getRoundInterval({ step }: InputDef, minInterval: number): number {
-  const magnitude = 10 ** Math.floor(Math.log10(Math.max(minInterval, step ?? DEFAULT_STEP)));
+function getRoundInterval({ step = DEFAULT_STEP }: InputDef, minInterval: number): number {
+  const magnitude = 10 ** Math.floor(Math.log10(Math.max(minInterval, step)));
   const interval = INTERVAL_MULTIPLIERS.map((multiplier) => multiplier * magnitude).find(
-    (candidate) => candidate >= minInterval && (step === undefined || candidate % step === 0),
+    (candidate) => candidate >= minInterval && Number.isInteger(removeFloatError(candidate / step)),
   );
   return interval ?? 10 * magnitude;
 }

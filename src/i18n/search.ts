@@ -15,7 +15,7 @@ interface SchemeIndex {
 }
 
 /** Ranks a match in a name above the same kind of match in a keyword. */
-const NAME_WEIGHT = 1.4;
+const NAME_WEIGHT = 1.3;
 
 let schemeIndex: SchemeIndex | undefined;
 const phraseIndexByStateCode = new Map<string, PhraseIndex>();
@@ -53,7 +53,7 @@ function removeFillerWords(words: string[], fillerWords: string[]): string[] {
 }
 
 function scoreEntry({ names, keywords }: SchemeEntry, spellings: string[]): number {
-  return Math.max(scoreTerm(names, spellings) * NAME_WEIGHT, scoreTerm(keywords, spellings));
+  return scoreTerm(names, spellings) * NAME_WEIGHT + scoreTerm(keywords, spellings);
 }
 
 /** Returns the schemes that match `query` in any language, best first. A blank query has none. */

@@ -16,13 +16,14 @@ const MIN_FOLDED_LENGTH = 3;
 
 const SCORES = { phrase: 4, word: 3, prefix: 2, suffix: 1, none: 0 };
 
-/** Folds the variants of romanised and Devanagari spelling: aawas, awas, avas; beema, bima. */
+/** Folds English plurals and variants of spelling: aawas, awas, avas; beema, bima; बीमा, बिमा. */
 function foldSpelling(term: string): string {
   return term
     .replace(/ee/g, 'i')
     .replace(/oo/g, 'u')
     .replace(/([aiu])\1+/g, '$1')
     .replace(/w/g, 'v')
+    .replace(/([a-z]{4})s$/, '$1')
     .replace(/\u0940/g, '\u093f')
     .replace(/\u0942/g, '\u0941');
 }

@@ -1,6 +1,6 @@
 import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 
-import { removeInvisibleCharacters } from './characters';
+import { removeInvisibleCharacters } from '../engine/characters';
 
 export { countGraphemes };
 

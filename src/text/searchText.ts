@@ -1,4 +1,4 @@
-import { foldCharacters } from './characters';
+import { foldCharacters } from '../engine/characters';
 
 const LATIN_DIACRITICS_AND_APOSTROPHES = /[\u0300-\u036f]|['‘’]/g;
 /** White space, ASCII punctuation, dashes, curly quotes, the middle dot and the danda. */
