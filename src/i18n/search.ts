@@ -30,11 +30,10 @@ function createSchemeIndex(): SchemeIndex {
     const texts = resources.flatMap(({ pack }) => pack[scheme.id] ?? []);
     const names = texts.flatMap((text) => [text.name, text.officialName, text.shortName]);
     const keywords = texts.flatMap((text) => text.keywords);
-    // A text that is not translated yet is undefined.
     return {
       scheme,
-      names: createPhraseIndex(names.filter(Boolean)),
-      keywords: createPhraseIndex(keywords.filter(Boolean)),
+      names: createPhraseIndex(names),
+      keywords: createPhraseIndex(keywords),
     };
   });
   const fillerWords = resources
