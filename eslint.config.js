@@ -13,12 +13,9 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
   message: `Imports go one way: ${LAYERS.join(' -> ')}.`,
 }));
 
-const USER_FACING_PROPS = [
-  '.*([lL]abel|[tT]itle|[pP]laceholder|[hH]int|[mM]essage|[cC]aption|[dD]escription)',
-  'text',
-  'help',
-  'error',
-];
+const TEXT_PROP_PATTERN =
+  /^(.*(label|title|placeholder|hint|message|caption|description)|text|body|help|error)$/i;
+const LITERAL_TEXT_MESSAGE = 'User-facing text belongs in src/i18n/locales';
 
 module.exports = defineConfig([
   globalIgnores(['**/.expo', '**/dist', 'android', 'ios', 'coverage', 'e2e/output']),
@@ -26,6 +23,11 @@ module.exports = defineConfig([
   {
     files: ['**/*.{ts,tsx}'],
     rules: { '@typescript-eslint/no-explicit-any': 'error' },
+  },
+  {
+    // fast-check's documented style is `fc.assert(...)` on its default import.
+    files: TEST_FILES,
+    rules: { 'import/no-named-as-default-member': 'off' },
   },
   {
     files: ['**/*.config.js'],
@@ -60,10 +62,21 @@ module.exports = defineConfig([
         'error',
         {
           mode: 'jsx-only',
-          'jsx-attributes': { include: USER_FACING_PROPS },
+          'jsx-attributes': { include: [TEXT_PROP_PATTERN] },
+          // These take keys and identifiers, as in `getSchemeText(t, scheme, 'name')`.
+          callees: { exclude: ['t', 'includes', '(find|format|get|has|is)[A-Z]\\w*'] },
+          'should-validate-template': true,
           words: { exclude: [/^\P{L}*$/u] },
-          message: 'User-facing text belongs in src/i18n/locales',
+          message: LITERAL_TEXT_MESSAGE,
         },
+      ],
+      // The rule above skips JSX inside other props, such as `footer={<Button label="Save" />}`.
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          'JSXAttribute JSXText[value=/\\p{L}/u]',
+          `JSXAttribute JSXAttribute[name.name=${TEXT_PROP_PATTERN}] > Literal`,
+        ].map((selector) => ({ selector, message: LITERAL_TEXT_MESSAGE })),
       ],
     },
   },
