@@ -1,6 +1,6 @@
 import { SCHEMES } from './schemes';
 import states from './states.json';
-import type { Scheme, State } from './types';
+import type { Category, Scheme, State } from './types';
 import version from './version.json';
 
 export { AMOUNT_PERIODS, CATEGORIES } from './constants';
@@ -21,6 +21,10 @@ export function getScheme(schemeId: string): Scheme {
   const scheme = findScheme(schemeId);
   if (!scheme) throw new Error(`Unknown schemeId "${schemeId}"`);
   return scheme;
+}
+
+export function getCategorySchemes(category: Category): Scheme[] {
+  return SCHEMES.filter((scheme) => scheme.category === category);
 }
 
 /** Returns null for a null or unknown code. */

@@ -1,4 +1,4 @@
-export { createStores } from './createStores';
+export { createStores, hydrateStores } from './createStores';
 export * from './rulesFlagsHooks';
 export { MAX_SAVED_ESTIMATES, UNDO_WINDOW_MS } from './savedEstimatesStore';
 export * from './StoresContext';

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { getSchemeText } from '../../i18n';
+import { isNumberDraft } from '../../store/calculatorDrafts';
+import Dropdown from '../ui/Dropdown';
+import ErrorText from '../ui/ErrorText';
+import SegmentedControl from '../ui/SegmentedControl';
+import { getChoiceOptions } from './choiceOptions';
+import FieldCard from './FieldCard';
+import type { FieldProps } from './fieldProps';
+import { useFieldError } from './useFieldError';
+
+const MAX_SEGMENT_COUNT = 2;
+
+/** A yes/no input or a select. */
+export default function ChoiceField(fieldProps: FieldProps) {
+  const { form, scheme, input } = fieldProps;
+  const { t } = useTranslation();
+  const draft = useStore(form, (state) => state.drafts[input.key]);
+  const errorText = useFieldError(fieldProps);
+  const options = getChoiceOptions(t, scheme, input);
+  const Control = options.length > MAX_SEGMENT_COUNT ? Dropdown : SegmentedControl;
+  return (
+    <FieldCard {...fieldProps}>
+      <Control<string | boolean>
+        label={getSchemeText(t, scheme, `inputs.${input.key}.label`)}
+        options={options}
+        value={isNumberDraft(draft) ? undefined : draft}
+        onChange={(value) => form.getState().setDraft(input.key, value)}
+      />
+      {errorText && <ErrorText text={errorText} />}
+    </FieldCard>
+  );
+}

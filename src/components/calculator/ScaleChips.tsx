@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { InputDef } from '../../rules';
+import { formatNumber } from '../../text/numbers';
+import { spacing } from '../../theme';
+import Chip from '../ui/Chip';
+
+const SCALES = [
+  { name: 'thousand', factor: 1_000 },
+  { name: 'lakh', factor: 100_000 },
+  { name: 'crore', factor: 10_000_000 },
+] as const;
+/** From here up, the user is typing the whole amount. */
+const MAX_SCALED_VALUE = 100;
+
+interface ScaleChipsProps {
+  input: InputDef;
+  /** The rupees typed so far. */
+  value: number;
+  /** Receives the scaled amount as the field's new text. */
+  onSelect: (text: string) => void;
+}
+
+/** Offers "2.5 lakh" for a typed 2.5, since the number keypad has no letters. */
+export default function ScaleChips({ input, value, onSelect }: ScaleChipsProps) {
+  const { t } = useTranslation();
+  const { min = 0, max = Infinity } = input;
+  const scales = SCALES.filter(({ factor }) => value * factor >= min && value * factor <= max);
+  if (value === 0 || value >= MAX_SCALED_VALUE || scales.length === 0) return null;
+  return (
+    <View style={styles.row}>
+      {scales.map(({ name, factor }) => (
+        <Chip
+          key={name}
+          title={t(`format.scale.${name}`, { value })}
+          onPress={() => onSelect(formatNumber(value * factor))}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

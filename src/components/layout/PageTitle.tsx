@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme';
+import AppText from '../ui/AppText';
+import { useIsNarrowLayout } from '../ui/useIsNarrowLayout';
+
+/** Below this width, a picture would leave too little room for a long word of the title. */
+const MIN_WIDTH_FOR_PICTURE = 340;
+
+interface PageTitleProps {
+  title: string;
+  subtitle?: string;
+  /** A picture before the title. The title is smaller beside it. */
+  leading?: ReactNode;
+  /** A picture after the title. */
+  trailing?: ReactNode;
+}
+
+export default function PageTitle({ title, subtitle, leading, trailing }: PageTitleProps) {
+  const hasRoomForPicture = !useIsNarrowLayout(MIN_WIDTH_FOR_PICTURE);
+  return (
+    <View style={styles.row}>
+      {hasRoomForPicture && leading}
+      <View style={styles.text}>
+        <AppText variant={leading ? 'subtitle' : 'title'} role="heading" aria-level={1}>
+          {title}
+        </AppText>
+        {subtitle ? <AppText variant="captionBold">{subtitle}</AppText> : null}
+      </View>
+      {hasRoomForPicture && trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, contentColumn, outlines, spacing } from '../../theme';
+import ScrollColumn from './ScrollColumn';
+
+interface ScreenProps {
+  /** Fixed at the top, usually a `Header`. */
+  header?: ReactNode;
+  /** The main action, fixed above the keyboard and the safe area. */
+  footer?: ReactNode;
+  /** The content is a list that scrolls by itself, with `useScrollContentStyle`. */
+  isList?: boolean;
+  children: ReactNode;
+}
+
+/** The container style of a screen's scrolling content. */
+export function useScrollContentStyle(hasFooter: boolean) {
+  const insets = useSafeAreaInsets();
+  return [styles.content, { paddingBottom: spacing.xl + (hasFooter ? 0 : insets.bottom) }];
+}
+
+export default function Screen({ header, footer, isList = false, children }: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  const contentStyle = useScrollContentStyle(Boolean(footer));
+  const insetStyle = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  return (
+    <View style={[styles.screen, insetStyle]}>
+      {header}
+      {isList ? children : <ScrollColumn style={contentStyle}>{children}</ScrollColumn>}
+      {footer && (
+        <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}>
+          <View style={styles.footerContent}>{footer}</View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.canvas },
+  content: { ...contentColumn, paddingTop: spacing.xs, gap: spacing.md },
+  footer: {
+    borderTopWidth: outlines.regular.borderWidth,
+    borderTopColor: colors.text,
+    backgroundColor: colors.surface,
+    paddingTop: spacing.md,
+  },
+  footerContent: { ...contentColumn, gap: spacing.md },
+});

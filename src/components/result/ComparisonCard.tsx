@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import type { EstimateResult } from '../../engine';
+import AppText from '../ui/AppText';
+import Notice from '../ui/Notice';
+import ValueRow from '../ui/ValueRow';
+import { formatAmountWithPeriod } from './resultText';
+
+interface ComparisonCardProps {
+  savedResult: EstimateResult;
+  newResult: EstimateResult;
+}
+
+/** A saved amount beside its recalculation. */
+export default function ComparisonCard({ savedResult, newResult }: ComparisonCardProps) {
+  const { t } = useTranslation();
+  const savedAmount = formatAmountWithPeriod(t, savedResult);
+  const newAmount = formatAmountWithPeriod(t, newResult);
+  const title = savedAmount === newAmount ? t('result.amountUnchanged') : t('result.amountChanged');
+  return (
+    <Notice tone="info" icon="refresh" title={title}>
+      <ValueRow label={t('result.savedAmount')} value={savedAmount} />
+      <ValueRow label={t('result.newAmount')} value={newAmount} />
+      <AppText variant="caption">{t('result.keptUntilReplaced')}</AppText>
+    </Notice>
+  );
+}

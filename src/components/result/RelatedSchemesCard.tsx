@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+
+import { findRelatedSchemes, getDefaultInputs, type EstimateRequest } from '../../engine';
+import { getSchemeText } from '../../i18n';
+import type { StackParamList } from '../../navigation/types';
+import type { Scheme } from '../../rules';
+import { isSchemeAvailable, useRulesFlags } from '../../store';
+import CategoryThumbnail from '../schemes/CategoryThumbnail';
+import Card from '../ui/Card';
+import DividedList from '../ui/DividedList';
+import ListRow from '../ui/ListRow';
+
+const MAX_RELATED_SCHEME_COUNT = 3;
+
+/** Schemes that the answers of an unlikely result do not rule out. Each opens with those answers. */
+export default function RelatedSchemesCard({ request }: { request: EstimateRequest }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation<NativeStackNavigationProp<StackParamList>>();
+  const disabledSchemeIds = useRulesFlags((state) => state.disabledSchemeIds);
+  const schemes = findRelatedSchemes(request)
+    .filter((scheme) => isSchemeAvailable(scheme, disabledSchemeIds))
+    .slice(0, MAX_RELATED_SCHEME_COUNT);
+  if (schemes.length === 0) return null;
+
+  const openCalculator = (scheme: Scheme) =>
+    navigation.push('Calculator', {
+      schemeId: scheme.id,
+      prefill: {
+        inputs: { ...getDefaultInputs(scheme), ...request.inputs },
+        stateCode: request.state?.code ?? null,
+      },
+    });
+
+  return (
+    <Card title={t('result.mayStillFit')} style={{ gap: 0 }}>
+      <DividedList>
+        {schemes.map((scheme) => (
+          <ListRow
+            key={scheme.id}
+            leading={<CategoryThumbnail category={scheme.category} />}
+            title={getSchemeText(t, scheme, 'name')}
+            caption={getSchemeText(t, scheme, 'headline')}
+            onPress={() => openCalculator(scheme)}
+          />
+        ))}
+      </DividedList>
+    </Card>
+  );
+}

@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '../../services/ServicesContext';
+import { useSavedEstimates, type EstimateSnapshot } from '../../store';
+import Button from '../ui/Button';
+import ErrorText from '../ui/ErrorText';
+import { showToast } from '../ui/ToastHost';
+
+interface ReplaceButtonProps {
+  /** The saved estimate to overwrite. */
+  estimateId: string;
+  snapshot: EstimateSnapshot;
+  /** Called after the write has finished. */
+  onReplaced: () => void;
+}
+
+export default function ReplaceButton({ estimateId, snapshot, onReplaced }: ReplaceButtonProps) {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const replaceEstimate = useSavedEstimates((state) => state.replaceEstimate);
+  const [status, setStatus] = useState<'idle' | 'pending' | 'failed'>('idle');
+
+  const replaceRecord = async () => {
+    setStatus('pending');
+    if ((await replaceEstimate(estimateId, snapshot)) !== 'written') {
+      setStatus('failed');
+      return;
+    }
+    haptics.playLightImpact();
+    showToast({ text: t('result.replaced') });
+    onReplaced();
+  };
+
+  return (
+    <>
+      {status === 'failed' && <ErrorText text={t('result.writeFailed')} />}
+      <Button title={t('result.replace')} disabled={status === 'pending'} onPress={replaceRecord} />
+    </>
+  );
+}

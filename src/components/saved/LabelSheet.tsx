@@ -1,0 +1,110 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MAX_SAVED_ESTIMATES, useSavedEstimates, type WriteOutcome } from '../../store';
+import {
+  countGraphemes,
+  limitLabelInput,
+  MAX_LABEL_LENGTH,
+  normalizeLabel,
+} from '../../text/label';
+import { spacing } from '../../theme';
+import AppText from '../ui/AppText';
+import Button from '../ui/Button';
+import Chip from '../ui/Chip';
+import ErrorText from '../ui/ErrorText';
+import Sheet from '../ui/Sheet';
+import TextField from '../ui/TextField';
+import { getRecentLabels } from './getRecentLabels';
+
+interface LabelSheetProps {
+  title: string;
+  /** The title of the main button. */
+  actionTitle: string;
+  initialLabel?: string;
+  /** Writes under `label`. The sheet closes on success, and otherwise shows the failure. */
+  onSubmit: (label: string | null) => Promise<WriteOutcome>;
+  onClose: () => void;
+}
+
+/** Asks for the optional label of one or more saved estimates. */
+export default function LabelSheet({
+  title,
+  actionTitle,
+  initialLabel = '',
+  onSubmit,
+  onClose,
+}: LabelSheetProps) {
+  const { t } = useTranslation();
+  const recentLabels = getRecentLabels(useSavedEstimates((state) => state.estimates));
+  const [text, setText] = useState(initialLabel);
+  const [outcome, setOutcome] = useState<WriteOutcome | 'pending' | null>(null);
+  // A second tap can arrive before the button re-renders as disabled, or while the sheet closes.
+  const hasSubmittedRef = useRef(false);
+
+  const submitLabel = async () => {
+    if (hasSubmittedRef.current) return;
+    hasSubmittedRef.current = true;
+    setOutcome('pending');
+    const newOutcome = await onSubmit(normalizeLabel(text));
+    if (newOutcome === 'written') {
+      onClose();
+    } else {
+      hasSubmittedRef.current = false;
+      setOutcome(newOutcome);
+    }
+  };
+
+  const counter = (
+    <AppText
+      variant="caption"
+      color="textSecondary"
+      maxFontSizeMultiplier={1}
+      style={styles.counter}
+    >
+      {`${countGraphemes(text)}/${MAX_LABEL_LENGTH}`}
+    </AppText>
+  );
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <AppText variant="bodyBold">{t('result.labelField')}</AppText>
+      <TextField
+        label={t('result.labelField')}
+        value={text}
+        onChangeText={(newText) => setText(limitLabelInput(newText))}
+        onSubmitEditing={submitLabel}
+        returnKeyType="done"
+        trailing={counter}
+      />
+      <AppText variant="caption" color="textSecondary">
+        {t('result.labelHelp')}
+      </AppText>
+      {recentLabels.length > 0 && (
+        <View style={styles.recentLabels}>
+          {recentLabels.map((label) => (
+            <Chip
+              key={label}
+              icon="person-outline"
+              title={label}
+              label={t('result.useLabel', { label })}
+              onPress={() => setText(label)}
+            />
+          ))}
+        </View>
+      )}
+      {outcome === 'limitReached' && (
+        <ErrorText text={t('result.limitReached', { limit: MAX_SAVED_ESTIMATES })} />
+      )}
+      {outcome === 'writeFailed' && <ErrorText text={t('result.writeFailed')} />}
+      <Button title={actionTitle} disabled={outcome === 'pending'} onPress={submitLabel} />
+      <Button variant="secondary" title={t('common.cancel')} onPress={onClose} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  counter: { flexShrink: 0 },
+  recentLabels: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

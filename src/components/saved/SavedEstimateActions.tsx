@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSavedEstimates, type SavedEstimate } from '../../store';
+import Card from '../ui/Card';
+import Divider from '../ui/Divider';
+import ListRow from '../ui/ListRow';
+import LabelSheet from './LabelSheet';
+import { useDeleteEstimate } from './useDeleteEstimate';
+
+interface SavedEstimateActionsProps {
+  savedEstimate: SavedEstimate;
+  onDeleted: () => void;
+}
+
+/** Rename and delete, for people who do not find the swipe gesture. */
+export default function SavedEstimateActions({
+  savedEstimate: { id, label },
+  onDeleted,
+}: SavedEstimateActionsProps) {
+  const { t } = useTranslation();
+  const relabelEstimates = useSavedEstimates((state) => state.relabelEstimates);
+  const deleteEstimate = useDeleteEstimate();
+  const [isRenaming, setIsRenaming] = useState(false);
+
+  const deleteAndLeave = async () => {
+    if (await deleteEstimate(id)) onDeleted();
+  };
+
+  return (
+    <Card variant="list">
+      <ListRow
+        icon="create-outline"
+        title={t('result.rename')}
+        onPress={() => setIsRenaming(true)}
+      />
+      <Divider />
+      <ListRow
+        icon="trash-outline"
+        trailingIcon={null}
+        color="error"
+        title={t('result.deleteEstimate')}
+        onPress={deleteAndLeave}
+      />
+      {isRenaming && (
+        <LabelSheet
+          title={t('result.rename')}
+          actionTitle={t('result.saveLabel')}
+          initialLabel={label ?? ''}
+          onSubmit={(newLabel) => relabelEstimates([id], newLabel)}
+          onClose={() => setIsRenaming(false)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View, type PressableProps } from 'react-native';
+
+import type { AmountPeriod, Category } from '../../rules';
+import { formatRupees } from '../../text/numbers';
+import { pressedStyles, spacing } from '../../theme';
+import AppText from '../ui/AppText';
+import { useIsNarrowLayout } from '../ui/useIsNarrowLayout';
+import CategoryThumbnail from './CategoryThumbnail';
+
+interface BenefitRowProps extends Pick<
+  PressableProps,
+  'onPress' | 'accessibilityActions' | 'onAccessibilityAction'
+> {
+  category: Category | undefined;
+  title: string;
+  caption: string;
+  amountInr: number;
+  amountPeriod: AmountPeriod;
+  /** Badges under the row. */
+  children?: ReactNode;
+}
+
+/** A scheme with its amount, as a row of a `list` card. Its text is its accessible name. */
+export default function BenefitRow({
+  category,
+  title,
+  caption,
+  amountInr,
+  amountPeriod,
+  children,
+  ...pressableProps
+}: BenefitRowProps) {
+  const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [styles.container, pressed && pressedStyles.flat]}
+      {...pressableProps}
+    >
+      <View style={styles.row}>
+        {!isNarrow && <CategoryThumbnail category={category} />}
+        <View style={styles.text}>
+          <View style={styles.names}>
+            <AppText variant="label">{title}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {caption}
+            </AppText>
+          </View>
+          <View style={styles.amount}>
+            <AppText variant="figure">{formatRupees(amountInr)}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {t(`common.period.${amountPeriod}`)}
+            </AppText>
+          </View>
+        </View>
+      </View>
+      {children}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingVertical: spacing.md, gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  // The amount wraps under the names when it would leave them less than their basis.
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  names: { flexGrow: 1, flexBasis: 136, gap: 2 },
+  amount: { maxWidth: '100%', alignItems: 'flex-end' },
+});

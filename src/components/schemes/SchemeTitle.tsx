@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import { getSchemeText } from '../../i18n';
+import type { Scheme } from '../../rules';
+import PageTitle from '../layout/PageTitle';
+import CategoryThumbnail from './CategoryThumbnail';
+
+/** The everyday name, with the official name under it. */
+export default function SchemeTitle({ scheme }: { scheme: Scheme }) {
+  const { t } = useTranslation();
+  return (
+    <PageTitle
+      leading={<CategoryThumbnail category={scheme.category} />}
+      title={getSchemeText(t, scheme, 'name')}
+      subtitle={getSchemeText(t, scheme, 'officialName')}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+
+import { getNotOfferedReason, getStateNotes, getStateTopUp } from '../../engine';
+import { translateMessage } from '../../i18n';
+import type { Scheme, State } from '../../rules';
+import AppText from '../ui/AppText';
+import Notice from '../ui/Notice';
+import { useCurrentDate } from '../useCurrentDate';
+
+interface StateNoticeProps {
+  scheme: Scheme;
+  state: State | null;
+}
+
+/** What differs in `state`, or a request to choose one. Nothing when the State has no effect. */
+export default function StateNotice({ scheme, state }: StateNoticeProps) {
+  const { t } = useTranslation();
+  const currentDate = useCurrentDate();
+
+  if (!state) {
+    if (!scheme.stateDependent) return null;
+    return (
+      <Notice
+        tone="info"
+        icon="location-outline"
+        title={t('schemes.stateVaries')}
+        body={t('schemes.chooseStateForRate')}
+      />
+    );
+  }
+
+  const title = t('schemes.inState', { stateCode: state.code });
+  const notOfferedReason = getNotOfferedReason(scheme, state);
+  if (notOfferedReason) {
+    const body = translateMessage(t, notOfferedReason);
+    return <Notice tone="negative" icon="close-circle" title={title} body={body} />;
+  }
+
+  const topUpNote = getStateTopUp({ scheme, state, currentDate }, null, scheme.amountPeriod)?.note;
+  const notes = [...getStateNotes(scheme, state), ...(topUpNote ? [topUpNote] : [])];
+  if (notes.length === 0) return null;
+  return (
+    <Notice tone="info" icon="location-outline" title={title}>
+      {notes.map((note) => (
+        <AppText key={note.key}>{translateMessage(t, note)}</AppText>
+      ))}
+    </Notice>
+  );
+}

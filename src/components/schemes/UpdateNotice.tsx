@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import { useIsUpdateAvailable } from '../../store';
+import Notice from '../ui/Notice';
+
+/** Shown while the remote rules are newer than the bundled pack. */
+export default function UpdateNotice() {
+  const { t } = useTranslation();
+  if (!useIsUpdateAvailable()) return null;
+  return (
+    <Notice
+      tone="info"
+      icon="cloud-download-outline"
+      title={t('common.newerRulesTitle')}
+      body={t('common.newerRulesBody')}
+    />
+  );
+}

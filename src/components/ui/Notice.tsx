@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+
+import { TONE_FILLS, type Tone } from './Badge';
+import AppText from './AppText';
+import Card from './Card';
+import type { IconName } from './Icon';
+import IconText from './IconText';
+
+interface NoticeProps {
+  tone: Tone;
+  icon: IconName;
+  title: string;
+  body?: string;
+  /** The action that resolves the notice. */
+  children?: ReactNode;
+}
+
+export default function Notice({ tone, icon, title, body, children }: NoticeProps) {
+  return (
+    <Card style={{ backgroundColor: TONE_FILLS[tone] }}>
+      <IconText icon={icon} text={title} variant="bodyBold" />
+      {body !== undefined && <AppText>{body}</AppText>}
+      {children}
+    </Card>
+  );
+}

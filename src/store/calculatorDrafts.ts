@@ -1,0 +1,80 @@
+import {
+  convertToHectares,
+  getHectaresPerUnit,
+  isInputVisible,
+  parseNumberInput,
+  validateInput,
+  type InputError,
+  type Inputs,
+  type InputValue,
+  type LandUnit,
+} from '../engine';
+import type { InputDef } from '../rules';
+import { formatNumber } from '../text/numbers';
+
+/** A number as typed. `landUnit` is set for a hectare input. */
+export interface NumberDraft {
+  text: string;
+  landUnit?: LandUnit;
+}
+
+/** A field's content: a yes/no answer, a select's option or a number as typed. */
+export type Draft = boolean | string | NumberDraft;
+
+export type FieldError = InputError | { code: 'invalid' | 'ambiguous' | 'unknownBigha' };
+
+/** What decides the size of a bigha. */
+export interface LandContext {
+  stateCode: string | null;
+  bighasPerAcre: number | null;
+}
+
+export function isNumberDraft(draft: Draft | undefined): draft is NumberDraft {
+  return typeof draft === 'object';
+}
+
+export function createDraft(input: InputDef, value: InputValue): Draft {
+  if (typeof value !== 'number') return value;
+  return { text: formatNumber(value), landUnit: input.unit === 'hectares' ? 'hectare' : undefined };
+}
+
+function parseDraft(
+  input: InputDef,
+  draft: Draft | undefined,
+  land: LandContext,
+): { value?: InputValue; error?: FieldError } {
+  if (!isNumberDraft(draft)) return { value: draft };
+  const { text, landUnit = 'hectare' } = draft;
+  const parsed = parseNumberInput(text, landUnit === 'hectare' ? input.unit : landUnit);
+  if ('error' in parsed) return parsed.error === 'empty' ? {} : { error: { code: parsed.error } };
+  if (landUnit === 'hectare') return parsed;
+  const hectaresPerUnit = getHectaresPerUnit(landUnit, land);
+  if (hectaresPerUnit === null) return { error: { code: 'unknownBigha' } };
+  return { value: convertToHectares(parsed.value, hectaresPerUnit) };
+}
+
+/** Parses and validates the visible fields. A hidden field gives neither a value nor an error. */
+export function parseDrafts(
+  inputDefs: readonly InputDef[],
+  drafts: Partial<Record<string, Draft>>,
+  land: LandContext,
+) {
+  const inputs: Inputs = {};
+  const parseErrors: Partial<Record<string, FieldError>> = {};
+  const visibleInputDefs: InputDef[] = [];
+  // The pack lists an input after the one that controls its visibility.
+  for (const input of inputDefs) {
+    if (!isInputVisible(input, inputs)) continue;
+    visibleInputDefs.push(input);
+    const { value, error } = parseDraft(input, drafts[input.key], land);
+    if (value !== undefined) inputs[input.key] = value;
+    parseErrors[input.key] = error;
+  }
+
+  const errors: Record<string, FieldError> = {};
+  for (const input of visibleInputDefs) {
+    const error = parseErrors[input.key] ?? validateInput(input, inputs);
+    if (error) errors[input.key] = error;
+  }
+  return { inputs, errors, visibleInputDefs };
+}
