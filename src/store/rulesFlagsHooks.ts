@@ -17,6 +17,11 @@ export function useIsSchemeAvailable(scheme: Scheme): boolean {
   return useRulesFlags((flags) => isSchemeAvailable(scheme, flags.disabledSchemeIds));
 }
 
+/** The newer of the bundled pack's version and the remote one. */
+export function useLatestRulesVersion(): string {
+  return useRulesFlags(selectLatestVersion);
+}
+
 /** True when `rulesVersion` is older than the bundled pack or the remote one. */
 export function useHaveRulesChanged(rulesVersion: string): boolean {
   return useRulesFlags((flags) => rulesVersion < selectLatestVersion(flags));

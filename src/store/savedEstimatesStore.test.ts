@@ -110,6 +110,15 @@ describe('updates', () => {
     expect(await readLabelsAfterRestart(storage)).toEqual(['Ramu', 'B', 'Ramu']);
   });
 
+  it('keeps updatedAt when it relabels', async () => {
+    const { getSaved, c } = await launchWithEstimates();
+    const dateSpy = jest.spyOn(Date.prototype, 'toISOString');
+    dateSpy.mockReturnValue('2099-01-01T00:00:00.000Z');
+    await getSaved().relabelEstimates([c.id], 'Ramu');
+    dateSpy.mockRestore();
+    expect(getSaved().estimates[0]).toMatchObject({ label: 'Ramu', updatedAt: c.updatedAt });
+  });
+
   it('restores the old labels when one write fails', async () => {
     const { storage, getSaved, a, c } = await launchWithEstimates();
     failSecondWrite(storage);

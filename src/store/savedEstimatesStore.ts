@@ -65,10 +65,7 @@ export function createSavedEstimatesStore(
       const idSet = new Set(ids);
       const previous = get().estimates.filter(({ id }) => idSet.has(id));
       if (previous.length < idSet.size) throw new Error(`Unknown estimate id in [${ids}]`);
-      const updatedAt = new Date().toISOString();
-      const updated = previous.map((saved) =>
-        estimateStorage.validateEstimate({ ...update(saved), updatedAt }),
-      );
+      const updated = previous.map((saved) => estimateStorage.validateEstimate(update(saved)));
       await estimateStorage.updateEstimates(updated, previous);
       const updatedById = new Map(updated.map((saved) => [saved.id, saved]));
       set({ estimates: get().estimates.map((saved) => updatedById.get(saved.id) ?? saved) });
@@ -128,7 +125,8 @@ export function createSavedEstimatesStore(
         enqueueWrite(() =>
           updateEstimates([id], (saved) => {
             const { label, createdAt } = saved;
-            return { ...saved, ...snapshot, id, label, createdAt };
+            const updatedAt = new Date().toISOString();
+            return { ...saved, ...snapshot, id, label, createdAt, updatedAt };
           }),
         ),
 

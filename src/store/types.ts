@@ -53,6 +53,7 @@ export interface SavedEstimate extends EstimateSnapshot {
   id: string;
   label: string | null;
   createdAt: string;
+  /** When the figures were calculated. Relabelling does not change it. */
   updatedAt: string;
 }
 

@@ -23,16 +23,22 @@ interface LabelSheetProps {
   /** The title of the main button. */
   actionTitle: string;
   initialLabel?: string;
+  /** Refuses a blank label. */
+  isLabelRequired?: boolean;
+  /** Returns what the user should know before submitting `label`, if anything. */
+  getWarning?: (label: string) => string | null;
   /** Writes under `label`. The sheet closes on success, and otherwise shows the failure. */
   onSubmit: (label: string | null) => Promise<WriteOutcome>;
   onClose: () => void;
 }
 
-/** Asks for the optional label of one or more saved estimates. */
+/** Asks for the label of one or more saved estimates. */
 export default function LabelSheet({
   title,
   actionTitle,
   initialLabel = '',
+  isLabelRequired = false,
+  getWarning,
   onSubmit,
   onClose,
 }: LabelSheetProps) {
@@ -42,12 +48,16 @@ export default function LabelSheet({
   const [outcome, setOutcome] = useState<WriteOutcome | 'pending' | null>(null);
   // A second tap can arrive before the button re-renders as disabled, or while the sheet closes.
   const hasSubmittedRef = useRef(false);
+  const newLabel = normalizeLabel(text);
+  const isLabelMissing = isLabelRequired && newLabel === null;
+  const warning = newLabel !== null && getWarning?.(newLabel);
+  const fieldLabel = isLabelRequired ? t('saved.labelField') : t('result.labelField');
 
   const submitLabel = async () => {
-    if (hasSubmittedRef.current) return;
+    if (hasSubmittedRef.current || isLabelMissing) return;
     hasSubmittedRef.current = true;
     setOutcome('pending');
-    const newOutcome = await onSubmit(normalizeLabel(text));
+    const newOutcome = await onSubmit(newLabel);
     if (newOutcome === 'written') {
       onClose();
     } else {
@@ -69,15 +79,17 @@ export default function LabelSheet({
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <AppText variant="bodyBold">{t('result.labelField')}</AppText>
+      <AppText variant="bodyBold">{fieldLabel}</AppText>
       <TextField
-        label={t('result.labelField')}
+        label={fieldLabel}
         value={text}
         onChangeText={(newText) => setText(limitLabelInput(newText))}
         onSubmitEditing={submitLabel}
         returnKeyType="done"
         trailing={counter}
       />
+      {isLabelMissing && <ErrorText text={t('saved.labelMissing')} />}
+      {warning && <ErrorText text={warning} />}
       <AppText variant="caption" color="textSecondary">
         {t('result.labelHelp')}
       </AppText>
@@ -98,7 +110,11 @@ export default function LabelSheet({
         <ErrorText text={t('result.limitReached', { limit: MAX_SAVED_ESTIMATES })} />
       )}
       {outcome === 'writeFailed' && <ErrorText text={t('result.writeFailed')} />}
-      <Button title={actionTitle} disabled={outcome === 'pending'} onPress={submitLabel} />
+      <Button
+        title={actionTitle}
+        disabled={outcome === 'pending' || isLabelMissing}
+        onPress={submitLabel}
+      />
       <Button variant="secondary" title={t('common.cancel')} onPress={onClose} />
     </Sheet>
   );
