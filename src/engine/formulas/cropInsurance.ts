@@ -1,5 +1,6 @@
 import type { Formula, FormulaContext, FormulaResult } from '../formula';
 import { applyRate, BASIS_POINTS_PER_PERCENT } from '../money';
+import { getOptionParams } from './getOptionParams';
 
 const RATE_PARAM_BY_CROP_TYPE: Record<string, string> = {
   kharif: 'kharifRateBps',
@@ -40,19 +41,15 @@ function calculateSubsidy(
 }
 
 export const calculateCropInsurance: Formula = (context) => {
-  const { getParam, getNumber, getOption, createMessage } = context;
-  const cropType = getOption('cropType');
-  const cropRateParam = RATE_PARAM_BY_CROP_TYPE[cropType];
-  if (!cropRateParam) throw new Error(`Unknown cropType "${cropType}"`);
-
+  const { getParam, getNumber, createMessage } = context;
   const coverInr = getNumber('insuredAreaHectares') * getNumber('sumInsuredPerHectareInr');
-  const cropRateBps = getParam(cropRateParam);
+  const cropRateBps = getParam(getOptionParams(context, 'cropType', RATE_PARAM_BY_CROP_TYPE));
   const actuarialRateBps = getNumber('actuarialRatePercent') * BASIS_POINTS_PER_PERCENT;
   const farmerPremiumInr = applyRate(coverInr, Math.min(cropRateBps, actuarialRateBps));
 
   return {
     ...calculateSubsidy(context, { coverInr, cropRateBps, actuarialRateBps }),
-    ownCostInr: farmerPremiumInr,
+    // No `ownCostInr`: under the highlighted premium, it would read as a second payment.
     supplementaryAmounts: [
       { label: createMessage('farmerPremium'), amountInr: farmerPremiumInr, isHighlighted: true },
       { label: createMessage('cover'), amountInr: coverInr, isHighlighted: true },

@@ -14,6 +14,13 @@ test.each([
   expect(getMessageIds(estimate.capsApplied)).toEqual(capIds);
 });
 
+test.each([
+  ["is the farmer's interest at the loan limit", 300_000, 12_000],
+  ['is absent above the loan limit', 300_001, undefined],
+])('ownCostInr %s', (_name, cropLoanInr, ownCostInr) => {
+  expect(runEstimate(SCHEME_ID, { cropLoanInr }).ownCostInr).toBe(ownCostInr);
+});
+
 test('reads the loan limit from params', () => {
   const params = { maxLoanInr: 500_000 };
 
@@ -42,7 +49,6 @@ test.each([
   "shows the farmer's interest on the capped loan at %s",
   (_name, expectsPromptRepayment, interestInr) => {
     expect(runEstimate(SCHEME_ID, { cropLoanInr: 500_000, expectsPromptRepayment })).toMatchObject({
-      ownCostInr: interestInr,
       supplementaryAmounts: [
         { label: { values: { eligibleLoanInr: 300_000 } }, amountInr: interestInr },
       ],

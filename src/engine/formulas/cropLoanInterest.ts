@@ -5,6 +5,7 @@ export const calculateCropLoanInterest: Formula = (context) => {
   const { getParam, getNumber, getBoolean, createMessage } = context;
   const loanInr = getNumber('cropLoanInr');
   const eligibleLoanInr = Math.min(loanInr, getParam('maxLoanInr'));
+  const isCapped = loanInr > eligibleLoanInr;
   const expectsPromptRepayment = getBoolean('expectsPromptRepayment');
   const incentiveRateBps = expectsPromptRepayment ? getParam('promptRepaymentRateBps') : 0;
   const farmerRateBps = getParam('lendingRateBps') - incentiveRateBps;
@@ -21,8 +22,9 @@ export const calculateCropLoanInterest: Formula = (context) => {
 
   return {
     breakdown: expectsPromptRepayment ? [subventionLine, incentiveLine] : [subventionLine],
-    ownCostInr: farmerInterestInr,
-    capsApplied: loanInr > eligibleLoanInr ? [createMessage('loanCap')] : [],
+    // The rate above `maxLoanInr` is unknown, so `farmerInterestInr` would understate the cost.
+    ownCostInr: isCapped ? undefined : farmerInterestInr,
+    capsApplied: isCapped ? [createMessage('loanCap')] : [],
     supplementaryAmounts: [
       {
         label: createMessage('farmerInterest', { farmerRateBps, eligibleLoanInr }),

@@ -1,5 +1,6 @@
 import type { Formula, FormulaContext } from '../formula';
 import { applyRate, roundRupees } from '../money';
+import { getOptionParams } from './getOptionParams';
 
 const CAP_PARAM_BY_LIVESTOCK_TYPE: Record<string, string> = {
   poultry: 'maxPoultrySubsidyInr',
@@ -8,13 +9,11 @@ const CAP_PARAM_BY_LIVESTOCK_TYPE: Record<string, string> = {
   fodder: 'maxFodderSubsidyInr',
 };
 
-function getMaxSubsidy({ getParam, getNumber, getOption }: FormulaContext): number {
-  const livestockType = getOption('livestockType');
-  const capParam = CAP_PARAM_BY_LIVESTOCK_TYPE[livestockType];
-  if (!capParam) throw new Error(`Unknown livestockType "${livestockType}"`);
-
+function getMaxSubsidy(context: FormulaContext): number {
+  const { getParam, getNumber, getOption } = context;
+  const capParam = getOptionParams(context, 'livestockType', CAP_PARAM_BY_LIVESTOCK_TYPE);
   const typeCapInr = getParam(capParam);
-  if (livestockType !== 'sheep_goat') return typeCapInr;
+  if (getOption('livestockType') !== 'sheep_goat') return typeCapInr;
   const unitCount = Math.floor(getNumber('femaleAnimalCount') / getParam('femalesPerUnit'));
   return Math.min(unitCount * getParam('subsidyPerUnitInr'), typeCapInr);
 }

@@ -1,5 +1,6 @@
 import type { Formula } from '../formula';
 import { applyRate, sumAmounts } from '../money';
+import { getOptionParams } from './getOptionParams';
 
 /** Keyed by `pumpHorsepower`. The 10 HP option takes the largest subsidised size's benchmark. */
 const BENCHMARK_PARAMS: Record<string, { general: string; special: string }> = {
@@ -11,15 +12,13 @@ const BENCHMARK_PARAMS: Record<string, { general: string; special: string }> = {
   '10': { general: 'benchmark7Point5HpInr', special: 'specialBenchmark7Point5HpInr' },
 };
 
-export const calculateSolarPump: Formula = ({ state, getParam, getOption, createMessage }) => {
-  const horsepower = getOption('pumpHorsepower');
-  const params = BENCHMARK_PARAMS[horsepower];
-  if (!params) throw new Error(`No benchmark parameter for pumpHorsepower "${horsepower}"`);
-
+export const calculateSolarPump: Formula = (context) => {
+  const { state, getParam, getOption, createMessage } = context;
+  const params = getOptionParams(context, 'pumpHorsepower', BENCHMARK_PARAMS);
   const isSpecialCategory = state?.isSpecialCategory ?? false;
   const benchmarkInr = getParam(isSpecialCategory ? params.special : params.general);
   const centreShareBps = getParam(isSpecialCategory ? 'specialCentreShareBps' : 'centreShareBps');
-  const isCapped = Number(horsepower) > getParam('maxSubsidisedHorsepower');
+  const isCapped = Number(getOption('pumpHorsepower')) > getParam('maxSubsidisedHorsepower');
 
   const breakdown = [
     {

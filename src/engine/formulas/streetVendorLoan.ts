@@ -1,4 +1,5 @@
 import type { Formula } from '../formula';
+import { getOptionParams } from './getOptionParams';
 
 const PARAMS_BY_TRANCHE: Record<string, { limit: string; term: string; maxSubsidy: string }> = {
   first: {
@@ -19,11 +20,8 @@ const PARAMS_BY_TRANCHE: Record<string, { limit: string; term: string; maxSubsid
 };
 
 export const calculateStreetVendorLoan: Formula = (context) => {
-  const { getParam, getNumber, getBoolean, getOption, createMessage } = context;
-  const tranche = getOption('vendorLoanTranche');
-  const trancheParams = PARAMS_BY_TRANCHE[tranche];
-  if (!trancheParams) throw new Error(`Unknown vendorLoanTranche "${tranche}"`);
-
+  const { getParam, getNumber, getBoolean, createMessage } = context;
+  const trancheParams = getOptionParams(context, 'vendorLoanTranche', PARAMS_BY_TRANCHE);
   const requestedLoanInr = getNumber('vendorLoanInr');
   const loanLimitInr = getParam(trancheParams.limit);
   const principalInr = Math.min(requestedLoanInr, loanLimitInr);

@@ -66,6 +66,13 @@ describe('grant', () => {
     },
   );
 
+  test('splits the house cost exactly when the grant ends in half a rupee', () => {
+    expect(estimateGrant({ houseCostInr: 50_390 })).toMatchObject({
+      amountInr: 37_793,
+      ownCostInr: 12_597,
+    });
+  });
+
   test('leaves the rest of the cost to the family', () => {
     expect(estimateGrant()).toMatchObject({
       ownCostInr: 350_000,

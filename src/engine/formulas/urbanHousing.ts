@@ -1,5 +1,11 @@
 import type { Formula, FormulaContext } from '../formula';
-import { applyRate, BASIS_POINTS_PER_UNIT, getOpeningBalances, MONTHS_PER_YEAR } from '../money';
+import {
+  applyRate,
+  BASIS_POINTS_PER_UNIT,
+  getOpeningBalances,
+  MONTHS_PER_YEAR,
+  roundRupees,
+} from '../money';
 import type { Message } from '../types';
 
 function getCentreShareBps({ state, getParam }: FormulaContext): number {
@@ -14,7 +20,8 @@ const calculateGrant: Formula = (context) => {
   const maxGrantInr = getParam('maxGrantInr');
   const costShareInr = applyRate(houseCostInr, getParam('maxGrantCostShareBps'));
   const grantInr = Math.min(costShareInr, maxGrantInr);
-  const ownCostInr = houseCostInr - grantInr;
+  // Subtracting the rounded grant keeps the two displayed shares equal to `houseCostInr`.
+  const ownCostInr = houseCostInr - roundRupees(grantInr);
 
   const centreShareBps = getCentreShareBps(context);
   const shares = [
