@@ -38,7 +38,10 @@ function roundAmount<Line extends { amountInr?: number }>(line: Line): Line {
   return line.amountInr === undefined ? line : { ...line, amountInr: roundRupees(line.amountInr) };
 }
 
-/** Calculates the estimate for valid, complete inputs. Values of hidden inputs are ignored. */
+/**
+ * Calculates the estimate for valid inputs. Values of hidden inputs are ignored. An absent required
+ * input gives at best `possible`, and throws if the formula reads it: see `calculatePartialEstimate`.
+ */
 export function calculateEstimate(request: EstimateRequest): Estimate {
   const { scheme, state, currentDate } = request;
   const inputs = pickVisibleInputs(scheme, request.inputs);

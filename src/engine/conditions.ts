@@ -28,3 +28,12 @@ function isConditionMet(scheme: Scheme, condition: Condition, inputs: Inputs): b
 export function areConditionsMet(scheme: Scheme, conditions: Condition[], inputs: Inputs): boolean {
   return conditions.every((condition) => isConditionMet(scheme, condition, inputs));
 }
+
+/** Returns a yes for each input of `scheme` whose `impliedWhen` holds. */
+export function getImpliedInputs(scheme: Scheme, inputs: Inputs): Inputs {
+  return Object.fromEntries(
+    scheme.inputs
+      .filter(({ impliedWhen }) => impliedWhen && areConditionsMet(scheme, impliedWhen, inputs))
+      .map(({ key }) => [key, true]),
+  );
+}

@@ -1,5 +1,6 @@
 import type { Scheme, State } from '../rules';
 import { areConditionsMet } from './conditions';
+import { getUnknownInputDefs } from './inputs';
 import { createSchemeMessage } from './messages';
 import { getNotOfferedReason } from './stateRules';
 import type { Confidence, Inputs, Message } from './types';
@@ -18,14 +19,27 @@ export function getExclusionReasons(
   return notOfferedReason ? [notOfferedReason, ...reasons] : reasons;
 }
 
-export function isLikelyEligible(scheme: Scheme, inputs: Inputs): boolean {
-  return scheme.likelyWhen !== undefined && areConditionsMet(scheme, scheme.likelyWhen, inputs);
+export function isExcluded(scheme: Scheme, state: State | null, inputs: Inputs): boolean {
+  return getExclusionReasons(scheme, state, inputs).length > 0;
 }
 
+export function isLikelyEligible(scheme: Scheme, inputs: Inputs): boolean {
+  return (
+    scheme.likelyWhen !== undefined &&
+    areConditionsMet(scheme, scheme.likelyWhen, inputs) &&
+    getUnknownInputDefs(scheme, inputs).length === 0
+  );
+}
+
+/** Returns the question of each unknown input, then what officials check. */
 export function getUnverifiedConditions(scheme: Scheme, inputs: Inputs): Message[] {
-  return scheme.officialChecks
+  const unknownConditions = getUnknownInputDefs(scheme, inputs).map(({ key, label }) =>
+    createSchemeMessage(scheme, `inputs.${key}.label`, label),
+  );
+  const officialChecks = scheme.officialChecks
     .filter(({ when = [] }) => areConditionsMet(scheme, when, inputs))
     .map(({ id, text }) => createSchemeMessage(scheme, `officialChecks.${id}`, text));
+  return [...unknownConditions, ...officialChecks];
 }
 
 export function getConfidence(

@@ -4,6 +4,7 @@ export * from './inputs';
 export * from './landUnits';
 export * from './messages';
 export * from './parseNumberInput';
+export * from './partialEstimate';
 export * from './period';
 export * from './stateRules';
 export * from './sumBenefits';

@@ -26,6 +26,13 @@ export function getSkippedInputDefs(scheme: Scheme, inputs: Inputs): InputDef[] 
   );
 }
 
+/** Returns the visible required inputs that have no value, such as a "Not sure" in the finder. */
+export function getUnknownInputDefs(scheme: Scheme, inputs: Inputs): InputDef[] {
+  return scheme.inputs.filter(
+    (input) => input.required && inputs[input.key] === undefined && isInputVisible(input, inputs),
+  );
+}
+
 export function getDefaultInputs(scheme: Scheme): Inputs {
   const inputs: Inputs = {};
   for (const { key, defaultValue } of scheme.inputs) {

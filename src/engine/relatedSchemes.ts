@@ -1,5 +1,6 @@
 import { SCHEMES, type Scheme } from '../rules';
-import { getExclusionReasons } from './eligibility';
+import { getImpliedInputs } from './conditions';
+import { isExcluded } from './eligibility';
 import { pickVisibleInputs } from './inputs';
 import { hasPeriodEnded } from './period';
 import type { EstimateRequest } from './types';
@@ -8,11 +9,13 @@ import type { EstimateRequest } from './types';
 export function findRelatedSchemes({ scheme, state, inputs, currentDate }: EstimateRequest) {
   const isRelated = (other: Scheme) =>
     other.situations.some((situation) => scheme.situations.includes(situation));
+  const getSchemeInputs = (other: Scheme) =>
+    pickVisibleInputs(other, { ...inputs, ...getImpliedInputs(other, inputs) });
   return SCHEMES.filter(
     (other) =>
       other.id !== scheme.id &&
       isRelated(other) &&
       !hasPeriodEnded(other, currentDate) &&
-      getExclusionReasons(other, state, pickVisibleInputs(other, inputs)).length === 0,
+      !isExcluded(other, state, getSchemeInputs(other)),
   );
 }

@@ -1,6 +1,6 @@
 import type { InputDef } from '../rules';
-import { calculateEstimate } from './calculateEstimate';
 import { getVisibleInputDefs } from './inputs';
+import { calculatePartialEstimate } from './partialEstimate';
 import type { EstimateRequest } from './types';
 import { validateInput } from './validation';
 
@@ -18,7 +18,7 @@ export interface WhatIfSeries {
   capValue: number | null;
 }
 
-/** Returns null for a value that is invalid or excluded. */
+/** Returns null for a value that is invalid, is excluded or needs an unknown input. */
 type AmountGetter = (value: number) => number | null;
 
 const MAX_POINT_COUNT = 5;
@@ -37,8 +37,9 @@ function createAmountGetter(request: EstimateRequest, inputKey: string): AmountG
   return (value) => {
     const inputs = { ...request.inputs, [inputKey]: value };
     if (answeredInputDefs.some((input) => validateInput(input, inputs))) return null;
-    const { eligibility, amountInr } = calculateEstimate({ ...request, inputs });
-    return eligibility === 'unlikely' ? null : amountInr;
+    const result = calculatePartialEstimate({ ...request, inputs });
+    if ('missingKeys' in result || result.estimate.eligibility === 'unlikely') return null;
+    return result.estimate.amountInr;
   };
 }
 

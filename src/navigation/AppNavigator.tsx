@@ -4,7 +4,10 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import CalculatorScreen from '../screens/estimate/CalculatorScreen';
 import ResultScreen from '../screens/estimate/ResultScreen';
+import FinderFollowUpScreen from '../screens/finder/FinderFollowUpScreen';
+import FinderMatchesScreen from '../screens/finder/FinderMatchesScreen';
 import FinderScreen from '../screens/finder/FinderScreen';
+import FinderTopicScreen from '../screens/finder/FinderTopicScreen';
 import ChooseStateScreen from '../screens/onboarding/ChooseStateScreen';
 import WelcomeScreen from '../screens/onboarding/WelcomeScreen';
 import PersonScreen from '../screens/saved/PersonScreen';
@@ -19,6 +22,7 @@ import DisclaimerScreen from '../screens/settings/DisclaimerScreen';
 import PrivacyScreen from '../screens/settings/PrivacyScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import { usePreferences } from '../store';
+import { FinderProvider } from '../store/finderContext';
 import { colors } from '../theme';
 import type { StackParamList } from './types';
 
@@ -34,7 +38,10 @@ export default function AppNavigator() {
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator
+        layout={({ children }) => <FinderProvider>{children}</FinderProvider>}
+        screenOptions={{ headerShown: false, animation }}
+      >
         {isOnboarded ? (
           <>
             <Stack.Screen name="Home" component={HomeScreen} />
@@ -45,6 +52,13 @@ export default function AppNavigator() {
             <Stack.Screen name="Calculator" component={CalculatorScreen} />
             <Stack.Screen name="Result" component={ResultScreen} />
             <Stack.Screen name="Finder" component={FinderScreen} />
+            <Stack.Screen
+              name="FinderTopic"
+              component={FinderTopicScreen}
+              getId={({ params }) => params.topicId}
+            />
+            <Stack.Screen name="FinderMatches" component={FinderMatchesScreen} />
+            <Stack.Screen name="FinderFollowUp" component={FinderFollowUpScreen} />
             <Stack.Screen name="SavedEstimates" component={SavedEstimatesScreen} />
             <Stack.Screen name="SavedEstimate" component={SavedEstimateScreen} />
             <Stack.Screen name="Person" component={PersonScreen} />

@@ -27,6 +27,9 @@ export type StackParamList = {
   };
   Result: EstimateAnswers & { schemeId: string; previousEstimateId?: string };
   Finder: undefined;
+  FinderTopic: { topicId: string };
+  FinderMatches: undefined;
+  FinderFollowUp: { schemeId: string; pendingKeys: string[] };
   SavedEstimates: undefined;
   SavedEstimate: { estimateId: string };
   Person: { personKey: string };

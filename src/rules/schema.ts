@@ -151,3 +151,20 @@ export const schemeSchema = v.strictObject({
   stateRules: v.record(v.string(), stateRuleSchema),
   references: v.pipe(v.array(referenceSchema), v.nonEmpty()),
 });
+
+/** A choice on the finder's first screen. Its text is `finder.situations.<id>`. */
+export const situationSchema = v.strictObject({
+  id: identifier,
+  /** Gives the thumbnail its fill, and its drawing unless `illustration` is set. */
+  category: v.picklist(CATEGORIES),
+  illustration: v.optional(v.picklist(['baby', 'briefcase'])),
+});
+
+/** One question screen of the finder. Its text is `finder.topics.<id>`. */
+export const questionTopicSchema = v.strictObject({
+  id: identifier,
+  /** In the order asked. An input that no topic lists is deferred to the matches. */
+  inputKeys: v.pipe(v.array(identifier), v.nonEmpty()),
+  /** Every input is yes/no, and the screen offers "None of these". */
+  isChecklist: v.optional(v.boolean()),
+});

@@ -18,8 +18,8 @@ export interface NumberDraft {
   landUnit?: LandUnit;
 }
 
-/** A field's content: a yes/no answer, a select's option or a number as typed. */
-export type Draft = boolean | string | NumberDraft;
+/** A field's content: a yes/no answer, a select's option, a number as typed, or null for "Not sure". */
+export type Draft = boolean | string | NumberDraft | null;
 
 export type FieldError = InputError | { code: 'invalid' | 'ambiguous' | 'unknownBigha' };
 
@@ -30,7 +30,7 @@ export interface LandContext {
 }
 
 export function isNumberDraft(draft: Draft | undefined): draft is NumberDraft {
-  return typeof draft === 'object';
+  return typeof draft === 'object' && draft !== null;
 }
 
 export function createDraft(input: InputDef, value: InputValue): Draft {
@@ -43,7 +43,7 @@ function parseDraft(
   draft: Draft | undefined,
   land: LandContext,
 ): { value?: InputValue; error?: FieldError } {
-  if (!isNumberDraft(draft)) return { value: draft };
+  if (!isNumberDraft(draft)) return { value: draft ?? undefined };
   const { text, landUnit = 'hectare' } = draft;
   const parsed = parseNumberInput(text, landUnit === 'hectare' ? input.unit : landUnit);
   if ('error' in parsed) return parsed.error === 'empty' ? {} : { error: { code: parsed.error } };
@@ -74,7 +74,7 @@ export function parseDrafts(
   const errors: Record<string, FieldError> = {};
   for (const input of visibleInputDefs) {
     const error = parseErrors[input.key] ?? validateInput(input, inputs);
-    if (error) errors[input.key] = error;
+    if (error && drafts[input.key] !== null) errors[input.key] = error;
   }
   return { inputs, errors, visibleInputDefs };
 }

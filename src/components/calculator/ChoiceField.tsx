@@ -23,7 +23,7 @@ export default function ChoiceField(fieldProps: FieldProps) {
   const Control = options.length > MAX_SEGMENT_COUNT ? Dropdown : SegmentedControl;
   return (
     <FieldCard {...fieldProps}>
-      <Control<string | boolean>
+      <Control<string | boolean | null>
         label={getSchemeText(t, scheme, `inputs.${input.key}.label`)}
         options={options}
         value={isNumberDraft(draft) ? undefined : draft}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -22,7 +22,12 @@ import { useIsSettled } from './useIsSettled';
 /** The text of a field cannot wrap, so it stops growing before a ten-digit amount is cut off. */
 const MAX_FONT_SCALE = 1.4;
 
-export default function NumberField(fieldProps: FieldProps) {
+interface NumberFieldProps extends FieldProps {
+  /** A further control, under the field and its error. */
+  children?: ReactNode;
+}
+
+export default function NumberField({ children, ...fieldProps }: NumberFieldProps) {
   const { form, scheme, input } = fieldProps;
   const { key, unit } = input;
   const { t } = useTranslation();
@@ -107,6 +112,7 @@ export default function NumberField(fieldProps: FieldProps) {
       )}
       {errorText && <ErrorText text={errorText} />}
       {isMoney && hasValue && <ScaleChips input={input} value={value} onSelect={setText} />}
+      {children}
     </FieldCard>
   );
 }

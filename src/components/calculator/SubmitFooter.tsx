@@ -13,14 +13,19 @@ const MAX_FONT_SCALE = 1.3;
 
 interface SubmitFooterProps {
   form: CalculatorForm;
+  /** The inputs that must be valid. Defaults to all of the form's. */
+  inputKeys?: string[];
   title: string;
   onSubmit: () => void;
 }
 
 /** The submit button. While it is disabled, a line above it says why and leads to the field. */
-export default function SubmitFooter({ form, title, onSubmit }: SubmitFooterProps) {
+export default function SubmitFooter({ form, inputKeys, title, onSubmit }: SubmitFooterProps) {
   const { t } = useTranslation();
-  const errorEntries = Object.entries(useStore(form, (state) => state.errors));
+  const errors = useStore(form, (state) => state.errors);
+  const errorEntries = (inputKeys ?? Object.keys(errors)).flatMap((key) =>
+    errors[key] ? [[key, errors[key]] as const] : [],
+  );
   const invalidEntries = errorEntries.filter(([, error]) => error.code !== 'required');
   const [firstKey] = invalidEntries[0] ?? errorEntries[0] ?? [];
   const reason =

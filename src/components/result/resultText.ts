@@ -5,7 +5,10 @@ import { formatInputValue, formatSpokenRupees, getStateName } from '../../i18n';
 import { formatRupees } from '../../text/numbers';
 
 /** The words before the amount. */
-export function getAmountCaption(t: TFunction, result: EstimateResult): string {
+export function getAmountCaption(
+  t: TFunction,
+  result: Pick<EstimateResult, 'amountInr' | 'isUpperBound'>,
+): string {
   if (result.amountInr === 0) return t('result.estimatedBenefit');
   return result.isUpperBound ? t('result.couldGetUpTo') : t('result.couldGetAbout');
 }

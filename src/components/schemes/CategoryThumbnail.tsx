@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import type { Category } from '../../rules';
 import { categoryColors, colors, outlines, shadows } from '../../theme';
-import Illustration from '../ui/Illustration';
+import Illustration, { type IllustrationName } from '../ui/Illustration';
 
 const RADIUS_RATIO = 0.26;
 const DRAWING_RATIO = 0.72;
@@ -10,6 +10,8 @@ const DRAWING_RATIO = 0.72;
 interface CategoryThumbnailProps {
   /** Undefined shows the logo, for a saved estimate whose scheme has left the pack. */
   category: Category | undefined;
+  /** Replaces the category's drawing. */
+  illustration?: IllustrationName;
   /** The width and height in dp. Defaults to 52. */
   size?: number;
   /** Tilts the tile and gives it a shadow, as a decoration. */
@@ -18,6 +20,7 @@ interface CategoryThumbnailProps {
 
 export default function CategoryThumbnail({
   category,
+  illustration = category ?? 'logo',
   size = 52,
   tiltDegrees,
 }: CategoryThumbnailProps) {
@@ -39,7 +42,7 @@ export default function CategoryThumbnail({
         },
       ]}
     >
-      <Illustration name={category ?? 'logo'} size={size * DRAWING_RATIO} />
+      <Illustration name={illustration} size={size * DRAWING_RATIO} />
     </View>
   );
 }

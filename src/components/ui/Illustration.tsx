@@ -83,15 +83,35 @@ const SHAPES = {
       <Path d="M29 79h0M67 79h0" strokeWidth="4" />
     </>
   ),
+  baby: (
+    <>
+      <Path d="M46 46V12C26 12 12 26 12 46z" fill={illustrationColors.cap} />
+      <Path d="M46 46L23 22M78 46V32c0-5 4-8 10-8" />
+      <Path d="M12 46h66c0 16-11 26-25 26H37c-14 0-25-10-25-26z" fill={colors.surfaceRaised} />
+      <Circle cx="28" cy="79" r="9" fill={colors.accent} />
+      <Circle cx="62" cy="79" r="9" fill={colors.accent} />
+      <Path d="M28 79h0M62 79h0" strokeWidth="4" />
+    </>
+  ),
+  briefcase: (
+    <>
+      <Path d="M34 30v-8a6 6 0 016-6h16a6 6 0 016 6v8" />
+      <Path d="M13 44h70v32a6 6 0 01-6 6H19a6 6 0 01-6-6z" fill={illustrationColors.soil} />
+      <Path d="M15 30h66a5 5 0 015 5v15L48 60 10 50V35a5 5 0 015-5z" fill={colors.canvas} />
+      <Path d="M41 51h14v15H41z" fill={colors.accent} />
+    </>
+  ),
 };
 
+export type IllustrationName = keyof typeof SHAPES;
+
 interface IllustrationProps {
-  name: keyof typeof SHAPES;
+  name: IllustrationName;
   /** The width and height in dp. */
   size: number;
 }
 
-/** A decorative drawing: the logo or a category. */
+/** A decorative drawing: the logo, a category or a situation. */
 export default function Illustration({ name, size }: IllustrationProps) {
   return (
     <View aria-hidden>

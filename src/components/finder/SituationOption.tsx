@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet } from 'react-native';
+
+import type { Situation } from '../../rules';
+import { colors, pressedStyles, shadows, spacing } from '../../theme';
+import CategoryThumbnail from '../schemes/CategoryThumbnail';
+import AppText from '../ui/AppText';
+import { cardStyle } from '../ui/Card';
+import Icon from '../ui/Icon';
+import { useIsNarrowLayout } from '../ui/useIsNarrowLayout';
+import { getSituationLabel } from './finderText';
+
+interface SituationOptionProps {
+  situation: Situation;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export default function SituationOption({ situation, isSelected, onPress }: SituationOptionProps) {
+  const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
+  const label = getSituationLabel(t, situation);
+  return (
+    <Pressable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.option,
+        isSelected && styles.selected,
+        pressed && pressedStyles.flat,
+      ]}
+    >
+      {!isNarrow && (
+        <CategoryThumbnail category={situation.category} illustration={situation.illustration} />
+      )}
+      <AppText variant="label" style={styles.label}>
+        {label}
+      </AppText>
+      <Icon
+        name={isSelected ? 'checkbox' : 'square-outline'}
+        size={28}
+        color={isSelected ? 'primary' : 'text'}
+      />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {
+    ...cardStyle,
+    padding: spacing.sm + 2,
+    paddingHorizontal: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  selected: { ...shadows.button, backgroundColor: colors.positiveFill },
+  label: { flex: 1 },
+});

@@ -1,0 +1,3 @@
+export * from './matches';
+export * from './questions';
+export type * from './types';

@@ -1,0 +1,54 @@
+import { createContext, useContext, useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { filterSchemesBySituations, type FinderRequest } from '../engine/finder';
+import { findState, SCHEMES, type Scheme } from '../rules';
+import {
+  createFinderStore,
+  getFinderAnswers,
+  type FinderState,
+  type FinderStore,
+} from './finderStore';
+import { isSchemeAvailable } from './rulesFlagsHooks';
+import { useRulesFlags, useStores } from './StoresContext';
+
+const FinderContext = createContext<FinderStore | null>(null);
+
+/** Shares one session between the finder's screens. */
+export function FinderProvider({ children }: { children: ReactNode }) {
+  const { preferences } = useStores();
+  const [store] = useState(() =>
+    createFinderStore(() => {
+      const { stateCode, bighasPerAcre } = preferences.getState();
+      return { stateCode, bighasPerAcre };
+    }),
+  );
+  return <FinderContext value={store}>{children}</FinderContext>;
+}
+
+export function useFinder<Slice>(selector: (state: FinderState) => Slice): Slice {
+  const store = useContext(FinderContext);
+  if (!store) throw new Error('useFinder was called outside a FinderProvider');
+  return useStore(store, selector);
+}
+
+/** Returns the schemes of the chosen situations, split by availability. */
+export function useFinderSchemes() {
+  const situationIds = useFinder((state) => state.situationIds);
+  const disabledSchemeIds = useRulesFlags((state) => state.disabledSchemeIds);
+  const schemes = filterSchemesBySituations(SCHEMES, situationIds);
+  const isAvailable = (scheme: Scheme) => isSchemeAvailable(scheme, disabledSchemeIds);
+  return {
+    availableSchemes: schemes.filter(isAvailable),
+    unavailableSchemes: schemes.filter((scheme) => !isAvailable(scheme)),
+  };
+}
+
+export function useFinderRequest(): FinderRequest {
+  const formState = useStore(useFinder((state) => state.form));
+  return {
+    schemes: useFinderSchemes().availableSchemes,
+    state: findState(formState.stateCode),
+    answers: getFinderAnswers(formState),
+  };
+}
