@@ -34,6 +34,18 @@ function createAppUrl(scenario: Scenario): URL {
   return url;
 }
 
+/** Offsets `Date` only. Playwright's own clock also wraps timers, and hides errors thrown in them. */
+function createClockScript(startTime: string): string {
+  const offsetMs = Date.parse(startTime) - Date.now();
+  return `{
+    const getRealTime = Date.now;
+    Date.now = () => getRealTime() + ${offsetMs};
+    Date = new Proxy(Date, {
+      construct: (RealDate, args) => new RealDate(...(args.length > 0 ? args : [Date.now()])),
+    });
+  }`;
+}
+
 /** Launches the dev entry with empty storage. It starts on Home unless `isOnboarded` is false. */
 export async function openApp({
   width = 390,
@@ -68,7 +80,7 @@ export async function openApp({
         return route.abort();
       },
     );
-    await context.clock.setSystemTime(`${date}T10:00:00+05:30`);
+    await context.addInitScript(createClockScript(`${date}T10:00:00+05:30`));
 
     const page = await context.newPage();
     await page.goto(appUrl.href, { timeout: LAUNCH_TIMEOUT_MS });
