@@ -1,4 +1,4 @@
-import { TextInput } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { parseScenario, type Scenario, SEED_KEYS } from '../scenario';
 import { emulateFontScale } from './emulateFontScale';
@@ -10,10 +10,18 @@ function removeSeedFromUrl() {
   window.history.replaceState(null, '', url);
 }
 
+function focusElement(element: HTMLElement) {
+  element.tabIndex = -1;
+  element.style.outline = 'none';
+  element.focus({ preventScroll: true });
+}
+
 /** Adds what react-native-web lacks, and returns the scenario of the page's query string. */
 export function setUpBrowser(): Scenario {
-  // `BottomSheetTextInput` calls this on blur.
-  Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+  // A sheet calls this to move the screen reader's focus.
+  Object.assign(AccessibilityInfo, { sendAccessibilityEvent: focusElement });
+  // A phone draws no focus ring inside a text field.
+  document.head.insertAdjacentHTML('beforeend', '<style>input:focus{outline:none}</style>');
 
   const scenario = parseScenario(new URLSearchParams(window.location.search));
   removeSeedFromUrl();

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 
-import { findRelatedSchemes, getDefaultInputs, type EstimateRequest } from '../../engine';
+import { findRelatedSchemes, getRelatedSchemeInputs, type EstimateRequest } from '../../engine';
 import { getSchemeText } from '../../i18n';
 import type { StackParamList } from '../../navigation/types';
 import type { Scheme } from '../../rules';
@@ -28,7 +28,7 @@ export default function RelatedSchemesCard({ request }: { request: EstimateReque
     navigation.push('Calculator', {
       schemeId: scheme.id,
       prefill: {
-        inputs: { ...getDefaultInputs(scheme), ...request.inputs },
+        inputs: getRelatedSchemeInputs(scheme, request),
         stateCode: request.state?.code ?? null,
       },
     });

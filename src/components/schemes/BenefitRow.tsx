@@ -9,6 +9,9 @@ import AppText from '../ui/AppText';
 import { useIsNarrowLayout } from '../ui/useIsNarrowLayout';
 import CategoryThumbnail from './CategoryThumbnail';
 
+/** Below this width, a thumbnail would push the amount under the names. */
+const MIN_WIDTH_FOR_THUMBNAIL = 340;
+
 interface BenefitRowProps extends Pick<
   PressableProps,
   'onPress' | 'accessibilityActions' | 'onAccessibilityAction'
@@ -33,7 +36,7 @@ export default function BenefitRow({
   ...pressableProps
 }: BenefitRowProps) {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrowLayout();
+  const isNarrow = useIsNarrowLayout(MIN_WIDTH_FOR_THUMBNAIL);
   return (
     <Pressable
       role="button"

@@ -3,9 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { getNotOfferedReason, getStateNotes, getStateTopUp } from '../../engine';
 import { translateMessage } from '../../i18n';
 import type { Scheme, State } from '../../rules';
+import { formatAmountWithPeriod } from '../result/resultText';
 import AppText from '../ui/AppText';
 import Notice from '../ui/Notice';
 import { useCurrentDate } from '../useCurrentDate';
+
+const LAST_TIER = { index: Infinity, isBetweenTiers: false };
 
 interface StateNoticeProps {
   scheme: Scheme;
@@ -36,14 +39,22 @@ export default function StateNotice({ scheme, state }: StateNoticeProps) {
     return <Notice tone="negative" icon="close-circle" title={title} body={body} />;
   }
 
-  const topUpNote = getStateTopUp({ scheme, state, currentDate }, null, scheme.amountPeriod)?.note;
-  const notes = [...getStateNotes(scheme, state), ...(topUpNote ? [topUpNote] : [])];
-  if (notes.length === 0) return null;
+  const notes = getStateNotes(scheme, state);
+  const topUp = getStateTopUp({ scheme, state, currentDate }, LAST_TIER, scheme.amountPeriod);
+  if (notes.length === 0 && !topUp) return null;
   return (
     <Notice tone="info" icon="location-outline" title={title}>
       {notes.map((note) => (
         <AppText key={note.key}>{translateMessage(t, note)}</AppText>
       ))}
+      {topUp && (
+        <AppText variant="bodyBold">
+          {topUp.amountInr === undefined
+            ? t('schemes.hasTopUp')
+            : t('schemes.topUpUpTo', { amount: formatAmountWithPeriod(t, topUp) })}
+        </AppText>
+      )}
+      {topUp?.note && <AppText>{translateMessage(t, topUp.note)}</AppText>}
     </Notice>
   );
 }

@@ -32,13 +32,15 @@ export default function Card({
 }
 
 /** For a pressable that looks like a plain card. */
-export const cardStyle = {
-  ...outlines.regular,
-  borderRadius: radii.card,
-  backgroundColor: colors.surface,
-  padding: spacing.lg,
-  gap: spacing.sm,
-};
+export const { cardStyle } = StyleSheet.create({
+  cardStyle: {
+    ...outlines.regular,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    padding: spacing.lg,
+    gap: spacing.sm,
+  },
+});
 
 const variantStyles = StyleSheet.create({
   plain: {},

@@ -22,6 +22,7 @@ export default function FittedAmount({ text, color = 'primary' }: FittedAmountPr
   const scale = Math.min(1, lineWidth / (text.length * CHARACTER_WIDTH_EM * fontSize));
   return (
     <AppText
+      testID="amount"
       variant="amount"
       color={color}
       style={{ fontSize: fontSize * scale, lineHeight: Math.ceil(lineHeight * scale) }}

@@ -16,6 +16,8 @@ interface SegmentedControlProps<Value> {
   /** Undefined selects nothing. */
   value: Value | undefined;
   onChange: (value: Value) => void;
+  /** Outlines each segment, so that they look pressable while none is selected. */
+  isSeparated?: boolean;
 }
 
 export default function SegmentedControl<Value>({
@@ -23,9 +25,14 @@ export default function SegmentedControl<Value>({
   options,
   value,
   onChange,
+  isSeparated = false,
 }: SegmentedControlProps<Value>) {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={isSeparated ? styles.separatedGroup : styles.group}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -37,6 +44,7 @@ export default function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={({ pressed }) => [
               styles.segment,
+              isSeparated && styles.separatedSegment,
               isSelected && styles.selected,
               pressed && pressedStyles.flat,
             ]}
@@ -78,6 +86,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
+  },
+  separatedGroup: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm - 2 },
+  separatedSegment: {
+    ...outlines.regular,
+    borderRadius: radii.input,
+    backgroundColor: colors.surfaceRaised,
   },
   selected: { backgroundColor: colors.primary },
   label: { textAlign: 'center' },

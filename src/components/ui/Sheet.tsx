@@ -1,5 +1,5 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { AccessibilityInfo, BackHandler, Keyboard, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -35,19 +35,25 @@ export default function Sheet({ title, onClose, toolbar, children }: SheetProps)
   const closeOnBackPress = useEffectEvent(onClose);
   useOpenSheetRegistration();
 
-  useEffect(() => {
+  // Dismissing before the modal unmounts also removes a sheet that has not started to open.
+  useLayoutEffect(() => {
+    const modal = modalRef.current;
     isMountedRef.current = true;
     Keyboard.dismiss();
-    modalRef.current?.present();
+    modal?.present();
+    return () => {
+      isMountedRef.current = false;
+      Keyboard.dismiss();
+      modal?.dismiss();
+    };
+  }, []);
+
+  useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       closeOnBackPress();
       return true;
     });
-    return () => {
-      isMountedRef.current = false;
-      subscription.remove();
-      Keyboard.dismiss();
-    };
+    return () => subscription.remove();
   }, []);
 
   // The closing animation outlives this component. Its end must not close a newer sheet.
