@@ -14,6 +14,8 @@ function createProject(platform) {
     // These libraries' worklets must be compiled from their source, which is what Metro bundles.
     moduleNameMapper: {
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+      '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },

@@ -7,15 +7,15 @@ import type { PersonReport } from './personReport';
 const STYLE_SHEET = `
 @page { size: A4; margin: 12mm; }
 * { box-sizing: border-box; margin: 0; padding: 0; }
-html { font-size: 10.5pt; -webkit-text-size-adjust: none; }
-html:lang(ta) { font-size: 9pt; }
-body { font-family: system-ui, sans-serif; line-height: 1.4; color: ${colors.text}; overflow-wrap: anywhere; }
-header, .estimate { display: flex; justify-content: space-between; gap: 12pt; }
-h1 { font-size: 1.9rem; }
+html { font-size: 9.5pt; -webkit-text-size-adjust: none; }
+html:lang(ta) { font-size: 8.5pt; }
+body { padding: 0 1pt; font-family: system-ui, sans-serif; line-height: 1.35; color: ${colors.text}; overflow-wrap: anywhere; }
+.row { display: flex; justify-content: space-between; gap: 12pt; }
+h1 { font-size: 1.6rem; }
 h2 { font-size: 1.2rem; margin: 0.8rem 0 0.3rem; break-after: avoid; }
 h3 { font-size: 1.05rem; }
 .secondary { font-size: 0.9rem; color: ${colors.textSecondary}; }
-.aside { flex: 0 0 28%; text-align: right; }
+.aside { flex: none; max-width: 35%; text-align: right; }
 .totals { margin-top: 0.6rem; padding: 0.6rem 1rem; border: 1.5pt solid; border-radius: 10pt; }
 .total { display: inline-block; margin-right: 2rem; }
 .total b { display: block; font-size: 1.5rem; }
@@ -49,16 +49,18 @@ function renderTotals(t: TFunction, { totals, omissions }: PersonReport): string
 
 function renderEstimate(estimate: PersonReport['estimates'][number]): string {
   return `<div class="estimate">
-    <div>
-      ${renderText('h3', estimate.title)}
-      ${renderText('p', `${estimate.status} · ${estimate.origin}`, 'secondary')}
-      ${estimate.notices.map((notice) => renderText('p', notice)).join('')}
-      ${estimate.source ? renderText('p', estimate.source, 'secondary') : ''}
+    <div class="row">
+      <div>
+        ${renderText('h3', estimate.title)}
+        ${renderText('p', estimate.status)}
+      </div>
+      <div class="aside">
+        ${renderText('p', estimate.amountCaption, 'secondary')}
+        ${renderText('p', estimate.amount, 'amount')}
+      </div>
     </div>
-    <div class="aside">
-      ${renderText('p', estimate.amountCaption, 'secondary')}
-      ${renderText('p', estimate.amount, 'amount')}
-    </div>
+    ${estimate.notices.map((notice) => renderText('p', notice)).join('')}
+    ${renderText('p', [estimate.origin, estimate.source].filter(Boolean).join(' · '), 'secondary')}
   </div>`;
 }
 
@@ -81,7 +83,7 @@ export function buildPrintHtml(t: TFunction, report: PersonReport, languageCode:
   <style>${STYLE_SHEET}</style>
 </head>
 <body>
-  <header>
+  <header class="row">
     <div>
       ${renderText('h1', report.label)}
       ${renderText('b', t('common.unofficialTool'))}

@@ -11,13 +11,26 @@ export interface Person {
   updatedAt: string;
 }
 
+/** Records are immutable, so each label is normalized once and not on every keystroke. */
+const personKeyByEstimate = new WeakMap<SavedEstimate, string>();
+
+/** Returns `getPersonKey` of the estimate's label, or an empty string without a label. */
+export function getEstimatePersonKey(estimate: SavedEstimate): string {
+  let personKey = personKeyByEstimate.get(estimate);
+  if (personKey === undefined) {
+    personKey = getPersonKey(estimate.label ?? '');
+    personKeyByEstimate.set(estimate, personKey);
+  }
+  return personKey;
+}
+
 /** Groups `estimates`, which is newest first, by person key. Unlabelled ones belong to no one. */
 export function groupByPerson(estimates: readonly SavedEstimate[]): Map<string, Person> {
   const peopleByKey = new Map<string, Person>();
   for (const estimate of estimates) {
     const { label, updatedAt } = estimate;
     if (label === null) continue;
-    const personKey = getPersonKey(label);
+    const personKey = getEstimatePersonKey(estimate);
     const person = peopleByKey.get(personKey);
     if (person) {
       person.estimates.push(estimate);

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PressableProps } from 'react-native';
 
@@ -19,7 +20,7 @@ interface SavedEstimateRowProps extends Pick<
   isLabelHidden?: boolean;
 }
 
-export default function SavedEstimateRow({
+function SavedEstimateRow({
   savedEstimate,
   isLabelHidden = false,
   ...accessibilityProps
@@ -47,3 +48,5 @@ export default function SavedEstimateRow({
     </BenefitRow>
   );
 }
+
+export default memo(SavedEstimateRow);

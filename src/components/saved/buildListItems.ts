@@ -1,5 +1,5 @@
 import type { SavedEstimate } from '../../store';
-import { groupByPerson, type Person } from '../person/groupByPerson';
+import { getEstimatePersonKey, groupByPerson, type Person } from '../person/groupByPerson';
 import { searchEstimates } from './searchEstimates';
 
 export type ListView = 'newest' | 'byPerson';
@@ -28,9 +28,9 @@ export function buildListItems(
   const matches = searchEstimates(estimates, query);
   if (view === 'newest') return matches.map(createEstimateItem);
 
-  const matchSet = new Set(matches);
+  const matchingKeys = new Set(matches.map(getEstimatePersonKey));
   const personItems = [...groupByPerson(estimates).values()]
-    .filter((person) => person.estimates.some((estimate) => matchSet.has(estimate)))
+    .filter(({ personKey }) => matchingKeys.has(personKey))
     .map(createPersonItem);
   const unlabelledItems = matches.filter(({ label }) => label === null).map(createEstimateItem);
   if (unlabelledItems.length === 0) return personItems;

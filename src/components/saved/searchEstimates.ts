@@ -1,24 +1,24 @@
 import { searchSchemes } from '../../i18n';
-import { findScheme } from '../../rules';
+import { SCHEMES } from '../../rules';
 import type { SavedEstimate } from '../../store';
-import { normalizeSearchText, splitSearchWords } from '../../text/searchText';
+import { getPersonKey } from '../../text/label';
+import { getEstimatePersonKey } from '../person/groupByPerson';
 
-/** Records are immutable, so each is normalized once and not on every keystroke. */
-const searchTextByEstimate = new WeakMap<SavedEstimate, string>();
-
-/** The label, and the stored name of a scheme that `searchSchemes` no longer knows. */
-function getSearchText(estimate: SavedEstimate): string {
-  let text = searchTextByEstimate.get(estimate);
-  if (text === undefined) {
-    const { label, schemeId, schemeName } = estimate;
-    text = normalizeSearchText(`${label ?? ''} ${findScheme(schemeId) ? '' : schemeName}`);
-    searchTextByEstimate.set(estimate, text);
-  }
-  return text;
-}
+const PACK_SCHEME_IDS = new Set(SCHEMES.map(({ id }) => id));
 
 function searchSchemeIds(query: string): Set<string> {
   return new Set(searchSchemes(query).map(({ id }) => id));
+}
+
+function filterByWord(estimates: SavedEstimate[], word: string): SavedEstimate[] {
+  const wordKey = getPersonKey(word);
+  const schemeIds = searchSchemeIds(word);
+  return estimates.filter((estimate) => {
+    const { schemeId, schemeName } = estimate;
+    if (schemeIds.has(schemeId) || getEstimatePersonKey(estimate).includes(wordKey)) return true;
+    // A scheme that has left the pack is known only by its stored name.
+    return !PACK_SCHEME_IDS.has(schemeId) && getPersonKey(schemeName).includes(wordKey);
+  });
 }
 
 /**
@@ -26,15 +26,11 @@ function searchSchemeIds(query: string): Set<string> {
  * label and scheme together match each of its words. A blank query matches all of them.
  */
 export function searchEstimates(estimates: SavedEstimate[], query: string): SavedEstimate[] {
-  const terms = splitSearchWords(query).map((word) => ({ word, schemeIds: searchSchemeIds(word) }));
-  if (terms.length === 0) return estimates;
-  const querySchemeIds = searchSchemeIds(query);
+  const words = query.match(/\S+/g);
+  if (!words) return estimates;
+  const schemeIds = searchSchemeIds(query);
+  const wordMatches = new Set(words.reduce(filterByWord, estimates));
   return estimates.filter(
-    (estimate) =>
-      querySchemeIds.has(estimate.schemeId) ||
-      terms.every(
-        ({ word, schemeIds }) =>
-          schemeIds.has(estimate.schemeId) || getSearchText(estimate).includes(word),
-      ),
+    (estimate) => schemeIds.has(estimate.schemeId) || wordMatches.has(estimate),
   );
 }

@@ -1,6 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View, type PressableProps } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type PressableProps,
+} from 'react-native';
 
 import type { AmountPeriod, Category } from '../../rules';
 import { formatRupees } from '../../text/numbers';
@@ -10,7 +16,9 @@ import { useIsNarrowLayout } from '../ui/useIsNarrowLayout';
 import CategoryThumbnail from './CategoryThumbnail';
 
 /** Below this width, a thumbnail would push the amount under the names. */
-const MIN_WIDTH_FOR_THUMBNAIL = 340;
+export const MIN_WIDTH_FOR_THUMBNAIL = 340;
+/** In dp at normal text size. A narrower column would break a Tamil word. */
+const NAMES_BASIS = 136;
 
 interface BenefitRowProps extends Pick<
   PressableProps,
@@ -36,6 +44,7 @@ export default function BenefitRow({
   ...pressableProps
 }: BenefitRowProps) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const isNarrow = useIsNarrowLayout(MIN_WIDTH_FOR_THUMBNAIL);
   return (
     <Pressable
@@ -46,7 +55,7 @@ export default function BenefitRow({
       <View style={styles.row}>
         {!isNarrow && <CategoryThumbnail category={category} />}
         <View style={styles.text}>
-          <View style={styles.names}>
+          <View style={[styles.names, { flexBasis: NAMES_BASIS * fontScale }]}>
             <AppText variant="label">{title}</AppText>
             <AppText variant="caption" color="textSecondary">
               {caption}
@@ -77,6 +86,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
-  names: { flexGrow: 1, flexBasis: 136, gap: 2 },
+  names: { flexGrow: 1, flexShrink: 1, gap: 2 },
   amount: { maxWidth: '100%', alignItems: 'flex-end' },
 });
