@@ -11,5 +11,5 @@ export * from './sumBenefits';
 export type * from './types';
 export * from './validation';
 export * from './whatIf';
-export { findRelatedSchemes } from './relatedSchemes';
+export * from './relatedSchemes';
 export * from './suggestCapacity';

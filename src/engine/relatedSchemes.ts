@@ -1,9 +1,9 @@
 import { SCHEMES, type Scheme } from '../rules';
 import { getImpliedInputs } from './conditions';
 import { isExcluded } from './eligibility';
-import { pickVisibleInputs } from './inputs';
+import { getDefaultInputs, getUnknownInputDefs, pickVisibleInputs } from './inputs';
 import { hasPeriodEnded } from './period';
-import type { EstimateRequest } from './types';
+import type { EstimateRequest, Inputs } from './types';
 
 /** Returns the open schemes for the same situation that the answers do not exclude. */
 export function findRelatedSchemes({ scheme, state, inputs, currentDate }: EstimateRequest) {
@@ -18,4 +18,14 @@ export function findRelatedSchemes({ scheme, state, inputs, currentDate }: Estim
       !hasPeriodEnded(other, currentDate) &&
       !isExcluded(other, state, getSchemeInputs(other)),
   );
+}
+
+/** Returns the first inputs of `relatedScheme`'s form. An input unknown to `request` stays unset. */
+export function getRelatedSchemeInputs(
+  relatedScheme: Scheme,
+  { scheme, inputs }: EstimateRequest,
+): Inputs {
+  const defaultInputs = getDefaultInputs(relatedScheme);
+  for (const { key } of getUnknownInputDefs(scheme, inputs)) delete defaultInputs[key];
+  return { ...defaultInputs, ...inputs, ...getImpliedInputs(relatedScheme, inputs) };
 }

@@ -37,7 +37,7 @@ export default function ChoiceQuestion(fieldProps: FieldProps) {
   return (
     <FieldCard {...fieldProps}>
       {input.type === 'boolean' ? (
-        <SegmentedControl {...controlProps} onChange={setAnswer} />
+        <SegmentedControl isSeparated {...controlProps} onChange={setAnswer} />
       ) : options.length > MAX_LISTED_OPTION_COUNT ? (
         <Dropdown {...controlProps} onChange={setAnswer} />
       ) : (

@@ -12,7 +12,7 @@ import { getSchemeText } from '../../i18n';
 import type { Scheme } from '../../rules';
 import { pressedStyles, spacing } from '../../theme';
 import EligibilityBadge from '../result/EligibilityBadge';
-import BenefitRow from '../schemes/BenefitRow';
+import BenefitRow, { MIN_WIDTH_FOR_THUMBNAIL } from '../schemes/BenefitRow';
 import CategoryThumbnail from '../schemes/CategoryThumbnail';
 import PeriodBadge from '../schemes/PeriodBadge';
 import AppText from '../ui/AppText';
@@ -48,7 +48,7 @@ function EstimatedRow({ scheme, estimate, onPress }: EstimatedMatch & { onPress:
 function PendingRow({ scheme, pendingKeys }: PendingMatch) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isNarrow = useIsNarrowLayout();
+  const isNarrow = useIsNarrowLayout(MIN_WIDTH_FOR_THUMBNAIL);
   return (
     <Pressable
       role="button"

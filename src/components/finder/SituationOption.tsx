@@ -10,6 +10,9 @@ import Icon from '../ui/Icon';
 import { useIsNarrowLayout } from '../ui/useIsNarrowLayout';
 import { getSituationLabel } from './finderText';
 
+/** Above this, a long Tamil word pushes the checkbox out of a 320 dp row. */
+const MAX_FONT_SCALE = 1.5;
+
 interface SituationOptionProps {
   situation: Situation;
   isSelected: boolean;
@@ -35,7 +38,7 @@ export default function SituationOption({ situation, isSelected, onPress }: Situ
       {!isNarrow && (
         <CategoryThumbnail category={situation.category} illustration={situation.illustration} />
       )}
-      <AppText variant="label" style={styles.label}>
+      <AppText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.label}>
         {label}
       </AppText>
       <Icon

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,10 +14,12 @@ interface StepHeaderProps {
   stepNumber: number;
   /** The length of the bar, from 0 to 1. */
   fraction: number;
+  /** A control at the end of the row. */
+  children?: ReactNode;
 }
 
 /** Shows no step count, because each answer can change it. */
-export default function StepHeader({ stepNumber, fraction }: StepHeaderProps) {
+export default function StepHeader({ stepNumber, fraction, children }: StepHeaderProps) {
   const { t } = useTranslation();
   return (
     <Header>
@@ -26,6 +29,7 @@ export default function StepHeader({ stepNumber, fraction }: StepHeaderProps) {
       <AppText variant="captionBold" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {t('finder.step', { stepNumber })}
       </AppText>
+      {children}
     </Header>
   );
 }

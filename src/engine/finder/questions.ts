@@ -19,8 +19,15 @@ function getRequiredInputDefs(scheme: Scheme): InputDef[] {
   return scheme.inputs.filter((input) => input.required);
 }
 
+/** Returns the keys of the required inputs that no topic lists. */
+export function getDeferredKeys(scheme: Scheme): string[] {
+  return getRequiredInputDefs(scheme)
+    .map(({ key }) => key)
+    .filter((key) => !TOPIC_INPUT_KEYS.has(key));
+}
+
 function hasDeferredInputs(scheme: Scheme): boolean {
-  return getRequiredInputDefs(scheme).some(({ key }) => !TOPIC_INPUT_KEYS.has(key));
+  return getDeferredKeys(scheme).length > 0;
 }
 
 /** Returns each input key, in the order asked, with the schemes that have it. */

@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
+import DeferredAnswersCard from '../../components/finder/DeferredAnswersCard';
 import { getSchemeName } from '../../components/finder/finderText';
 import { buildMatchesShareText } from '../../components/finder/matchesShareText';
 import MatchList from '../../components/finder/MatchList';
@@ -54,7 +56,7 @@ export default function FinderMatchesScreen({ navigation }: ScreenProps<'FinderM
     createEstimateSnapshot(t, { scheme, state, inputs, currentDate }, estimate),
   );
   const title = getTitle(t, candidates);
-  useAnnouncement(title);
+  useAnnouncement(useIsFocused() ? title : null);
 
   // The Result receives every answer, so that its related schemes are not ones already ruled out.
   const openResult = (scheme: Scheme) =>
@@ -113,6 +115,7 @@ export default function FinderMatchesScreen({ navigation }: ScreenProps<'FinderM
         isExpandedByDefault={candidates.length === 0}
         onOpenResult={openResult}
       />
+      <DeferredAnswersCard request={request} />
       {unavailableSchemes.length > 0 && (
         <Notice
           tone="warning"

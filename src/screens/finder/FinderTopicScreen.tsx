@@ -8,6 +8,7 @@ import StepHeader from '../../components/finder/StepHeader';
 import PageTitle from '../../components/layout/PageTitle';
 import Screen from '../../components/layout/Screen';
 import Button from '../../components/ui/Button';
+import Chip from '../../components/ui/Chip';
 import Notice from '../../components/ui/Notice';
 import { getTopicQuestions } from '../../engine/finder';
 import type { ScreenProps } from '../../navigation/types';
@@ -28,8 +29,10 @@ export default function FinderTopicScreen({ route }: ScreenProps<'FinderTopic'>)
   // The shortcut is withdrawn after a Yes or a "Not sure", which it would contradict.
   const canAnswerNone =
     topic.isChecklist &&
+    unansweredKeys.length > 0 &&
     inputKeys.every((key) => drafts[key] === undefined || drafts[key] === false);
 
+  /** Gives each unanswered question a No, or "Not sure" for null. */
   const answerRestAndContinue = (answer: false | null) => {
     unansweredKeys.forEach((key) => setDraft(key, answer));
     openNextStep();
@@ -37,7 +40,11 @@ export default function FinderTopicScreen({ route }: ScreenProps<'FinderTopic'>)
 
   return (
     <Screen
-      header={<StepHeader stepNumber={stepNumber} fraction={fraction} />}
+      header={
+        <StepHeader stepNumber={stepNumber} fraction={fraction}>
+          <Chip title={t('finder.skip')} onPress={() => answerRestAndContinue(null)} />
+        </StepHeader>
+      }
       footer={
         <SubmitFooter
           form={form}
@@ -55,22 +62,14 @@ export default function FinderTopicScreen({ route }: ScreenProps<'FinderTopic'>)
       {questions.length === 0 && (
         <Notice tone="info" icon="information-circle-outline" title={t('finder.noQuestions')} />
       )}
-      {unansweredKeys.length > 0 &&
-        (canAnswerNone ? (
-          <Button
-            variant="secondary"
-            title={t('finder.noneOfThese')}
-            trailingIcon="arrow-forward"
-            onPress={() => answerRestAndContinue(false)}
-          />
-        ) : (
-          <Button
-            variant="secondary"
-            title={t('finder.skip')}
-            trailingIcon="arrow-forward"
-            onPress={() => answerRestAndContinue(null)}
-          />
-        ))}
+      {canAnswerNone && (
+        <Button
+          variant="secondary"
+          title={t('finder.noneOfThese')}
+          trailingIcon="arrow-forward"
+          onPress={() => answerRestAndContinue(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,65 @@
+import './stubFontImports';
+
+import type { Page } from 'playwright-core';
+
+import type { FinderAnswers } from '../src/engine/finder';
+import { createI18n, getOptionLabel, getSchemeText, translateMessage } from '../src/i18n';
+import { SCHEMES } from '../src/rules';
+
+/** Returns the steps of the finder for an app that runs in `language`. */
+export function createFinderSteps(page: Page, language = 'en') {
+  const { t } = createI18n(language);
+  const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
+  const pressRadio = (name: string) => page.getByRole('radio', { name, exact: true }).click();
+
+  async function chooseSituations(situationIds: string[]) {
+    for (const id of situationIds) {
+      const name = translateMessage(t, { key: `finder.situations.${id}`, values: {} });
+      await page.getByRole('checkbox', { name }).click();
+    }
+  }
+
+  async function answerQuestion(key: string, answer: FinderAnswers[string]) {
+    const scheme = SCHEMES.find(({ inputs }) => inputs.some((input) => input.key === key));
+    if (!scheme) throw new Error(`No scheme has input "${key}"`);
+    const question = getSchemeText(t, scheme, `inputs.${key}.label`);
+    if (typeof answer === 'number') {
+      await page.getByRole('textbox', { name: question }).fill(String(answer));
+    } else if (typeof answer === 'string') {
+      const dropdown = page.getByRole('button', { name: question });
+      if (await dropdown.isVisible()) await dropdown.click();
+      await pressRadio(getOptionLabel(t, scheme, key, answer));
+    } else {
+      const label = t(answer === null ? 'finder.notSure' : answer ? 'format.yes' : 'format.no');
+      await pressRadio(`${label}, ${question}`);
+    }
+  }
+
+  /** Answers questions of the open screen. Null is "Not sure" for a yes/no or number input. */
+  async function answerQuestions(answers: FinderAnswers) {
+    for (const [key, answer] of Object.entries(answers)) await answerQuestion(key, answer);
+  }
+
+  const pressContinue = () =>
+    page
+      .getByRole('button', { name: t('common.continue'), exact: true })
+      .or(page.getByRole('button', { name: t('finder.seeSchemes'), exact: true }))
+      .click();
+
+  /** Goes from Home to the first question screen. */
+  async function startFinder(situationIds: string[]) {
+    await pressButton(t('schemes.findMySchemes'));
+    await chooseSituations(situationIds);
+    await pressContinue();
+  }
+
+  /** Answers and leaves one screen for each entry of `screens`. */
+  async function answerScreens(screens: FinderAnswers[]) {
+    for (const answers of screens) {
+      await answerQuestions(answers);
+      await pressContinue();
+    }
+  }
+
+  return { chooseSituations, answerQuestions, pressContinue, startFinder, answerScreens };
+}
