@@ -9,7 +9,7 @@ export {
   type Language,
 } from './languages';
 export { formatRupeesInWords, formatShortRupees, formatSpokenRupees } from './rupees';
-export { matchesState, searchSchemes } from './search';
+export { loadSchemeIndex, matchesState, searchSchemes } from './search';
 export {
   createEstimateSnapshot,
   getSnapshotSchemeName,

@@ -42,6 +42,12 @@ function createSchemeIndex(): SchemeIndex {
   return { entries, fillerWords };
 }
 
+/** Builds the index on the first call. A search field calls it on focus, ahead of any keystroke. */
+export function loadSchemeIndex(): SchemeIndex {
+  schemeIndex ??= createSchemeIndex();
+  return schemeIndex;
+}
+
 /** The last word may be incomplete, so the start of a filler word counts as filler there. */
 function removeFillerWords(words: string[], fillerWords: string[]): string[] {
   const contentWords = words.filter((word, index) => {
@@ -59,15 +65,15 @@ function scoreEntry({ names, keywords }: SchemeEntry, spellings: string[]): numb
 export function searchSchemes(query: string): Scheme[] {
   const words = splitSearchWords(query);
   if (words.length === 0) return [];
-  schemeIndex ??= createSchemeIndex();
-  const contentWords = removeFillerWords(words, schemeIndex.fillerWords);
+  const { entries, fillerWords } = loadSchemeIndex();
+  const contentWords = removeFillerWords(words, fillerWords);
   const terms = words.map((word) => ({
     spellings: getSpellings(word),
     isRequired: contentWords.includes(word),
   }));
   const joinedSpellings = getSpellings(words.join(''));
 
-  return schemeIndex.entries
+  return entries
     .map((entry) => {
       const wordScores = terms.map(({ spellings }) => scoreEntry(entry, spellings));
       const hasAllWords = terms.every(({ isRequired }, index) => !isRequired || wordScores[index]);

@@ -1,8 +1,15 @@
-import { createContext, useContext, useState, type ReactNode } from 'react';
+import { createContext, useContext, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
-import { filterSchemesBySituations, type FinderRequest } from '../engine/finder';
+import {
+  filterSchemesBySituations,
+  planQuestions,
+  type FinderRequest,
+  type PlannedQuestions,
+} from '../engine/finder';
 import { findState, SCHEMES, type Scheme } from '../rules';
+import type { CalculatorFormState } from './calculatorForm';
 import {
   createFinderStore,
   getFinderAnswers,
@@ -44,11 +51,25 @@ export function useFinderSchemes() {
   };
 }
 
-export function useFinderRequest(): FinderRequest {
-  const formState = useStore(useFinder((state) => state.form));
-  return {
-    schemes: useFinderSchemes().availableSchemes,
-    state: findState(formState.stateCode),
-    answers: getFinderAnswers(formState),
-  };
+function createFinderRequest(schemes: Scheme[], formState: CalculatorFormState): FinderRequest {
+  return { schemes, state: findState(formState.stateCode), answers: getFinderAnswers(formState) };
+}
+
+/** Re-renders only when a question appears or disappears, not on every answer. */
+export function usePlannedQuestions(): PlannedQuestions {
+  const { availableSchemes } = useFinderSchemes();
+  const questions = useStore(
+    useFinder((state) => state.form),
+    useShallow((state) => planQuestions(createFinderRequest(availableSchemes, state)).questions),
+  );
+  return { questions };
+}
+
+const skipSubscription = () => () => {};
+
+/** Re-renders on every answer, but only while `isSubscribed`. */
+export function useFinderRequest(isSubscribed: boolean): FinderRequest {
+  const { subscribe, getState } = useFinder((state) => state.form);
+  const formState = useSyncExternalStore(isSubscribed ? subscribe : skipSubscription, getState);
+  return createFinderRequest(useFinderSchemes().availableSchemes, formState);
 }

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
-import type { CalculatorForm } from '../../store/calculatorForm';
+import type { CalculatorForm, CalculatorFormState } from '../../store/calculatorForm';
 import { MIN_TOUCH_SIZE, pressedStyles, spacing } from '../../theme';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
@@ -19,19 +20,27 @@ interface SubmitFooterProps {
   onSubmit: () => void;
 }
 
+function summarizeErrors({ errors }: CalculatorFormState, inputKeys = Object.keys(errors)) {
+  const errorKeys = inputKeys.filter((key) => errors[key]);
+  const invalidKeys = errorKeys.filter((key) => errors[key]?.code !== 'required');
+  return {
+    firstKey: invalidKeys[0] ?? errorKeys[0],
+    invalidCount: invalidKeys.length,
+    errorCount: errorKeys.length,
+  };
+}
+
 /** The submit button. While it is disabled, a line above it says why and leads to the field. */
 export default function SubmitFooter({ form, inputKeys, title, onSubmit }: SubmitFooterProps) {
   const { t } = useTranslation();
-  const errors = useStore(form, (state) => state.errors);
-  const errorEntries = (inputKeys ?? Object.keys(errors)).flatMap((key) =>
-    errors[key] ? [[key, errors[key]] as const] : [],
+  const { firstKey, invalidCount, errorCount } = useStore(
+    form,
+    useShallow((state) => summarizeErrors(state, inputKeys)),
   );
-  const invalidEntries = errorEntries.filter(([, error]) => error.code !== 'required');
-  const [firstKey] = invalidEntries[0] ?? errorEntries[0] ?? [];
   const reason =
-    invalidEntries.length > 0
-      ? t('calculator.invalidCount', { count: invalidEntries.length })
-      : t('calculator.missingCount', { count: errorEntries.length });
+    invalidCount > 0
+      ? t('calculator.invalidCount', { count: invalidCount })
+      : t('calculator.missingCount', { count: errorCount });
 
   if (firstKey === undefined) return <Button title={title} onPress={onSubmit} />;
   return (
@@ -43,7 +52,7 @@ export default function SubmitFooter({ form, inputKeys, title, onSubmit }: Submi
         style={({ pressed }) => [styles.reason, pressed && pressedStyles.flat]}
       >
         <Icon name="information-circle-outline" size={18} color="textSecondary" />
-        <AppText variant="captionBold" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <AppText variant="captionBold" color="textSecondary" maxScale={MAX_FONT_SCALE}>
           {reason}
         </AppText>
       </Pressable>

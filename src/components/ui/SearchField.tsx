@@ -15,6 +15,7 @@ interface SearchFieldProps {
   placeholder?: string;
   value: string;
   onChangeText: (text: string) => void;
+  onFocus?: () => void;
 }
 
 export default function SearchField({
@@ -22,6 +23,7 @@ export default function SearchField({
   placeholder = label,
   value,
   onChangeText,
+  onFocus,
 }: SearchFieldProps) {
   const { t } = useTranslation();
   const clearButton = (
@@ -42,6 +44,7 @@ export default function SearchField({
       placeholder={placeholder}
       value={value}
       onChangeText={onChangeText}
+      onFocus={onFocus}
       autoCapitalize="none"
       returnKeyType="search"
       maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -3,9 +3,11 @@ import { getImpliedInputs } from '../conditions';
 import { isExcluded } from '../eligibility';
 import { isInputVisible, pickVisibleInputs } from '../inputs';
 import type { Inputs } from '../types';
-import type { FinderRequest, Question, QuestionPlan } from './types';
+import type { FinderRequest, PlannedQuestions, Question, QuestionPlan } from './types';
 
 const TOPIC_INPUT_KEYS = new Set(QUESTION_TOPICS.flatMap((topic) => topic.inputKeys));
+
+const questionsByScheme = new WeakMap<Scheme, Question[]>();
 
 export function filterSchemesBySituations(
   schemes: readonly Scheme[],
@@ -30,12 +32,22 @@ function hasDeferredInputs(scheme: Scheme): boolean {
   return getDeferredKeys(scheme).length > 0;
 }
 
+/** Returns the same objects on every call, so that two plans can be compared by identity. */
+function getSchemeQuestions(scheme: Scheme): Question[] {
+  let questions = questionsByScheme.get(scheme);
+  if (!questions) {
+    questions = getRequiredInputDefs(scheme).map((input) => ({ scheme, input }));
+    questionsByScheme.set(scheme, questions);
+  }
+  return questions;
+}
+
 /** Returns each input key, in the order asked, with the schemes that have it. */
 function groupQuestionsByKey(schemes: readonly Scheme[]): Map<string, Question[]> {
   // A shared question takes the wording of the first scheme, so fully asked schemes come first.
   const questions = [...schemes]
     .sort((left, right) => Number(hasDeferredInputs(left)) - Number(hasDeferredInputs(right)))
-    .flatMap((scheme) => getRequiredInputDefs(scheme).map((input) => ({ scheme, input })));
+    .flatMap(getSchemeQuestions);
   // Deferred yes/no questions precede the others, because they can rule a scheme out.
   const leadingKeys = questions
     .filter(({ input }) => input.type === 'boolean' && !input.visibleWhen)
@@ -77,18 +89,21 @@ export function planQuestions({ schemes, state, answers }: FinderRequest): Quest
   return { questions, inputs };
 }
 
-export function getTopicQuestions({ questions }: QuestionPlan, topic: QuestionTopic): Question[] {
+export function getTopicQuestions(
+  { questions }: PlannedQuestions,
+  topic: QuestionTopic,
+): Question[] {
   return questions.filter(({ input }) => topic.inputKeys.includes(input.key));
 }
 
 /** Returns the topics that have a question. Each is one screen. */
-export function getPlannedTopics(plan: QuestionPlan): QuestionTopic[] {
+export function getPlannedTopics(plan: PlannedQuestions): QuestionTopic[] {
   return QUESTION_TOPICS.filter((topic) => getTopicQuestions(plan, topic).length > 0);
 }
 
 /** Returns the questions of `pendingKeys` and those that they reveal, in `scheme`'s wording. */
 export function getFollowUpQuestions(
-  { questions }: QuestionPlan,
+  { questions }: PlannedQuestions,
   scheme: Scheme,
   pendingKeys: readonly string[],
 ): Question[] {

@@ -17,9 +17,12 @@ export interface Question {
   scheme: Scheme;
 }
 
-export interface QuestionPlan {
+export interface PlannedQuestions {
   /** The questions that the answers leave relevant, in order, with the deferred ones last. */
   questions: Question[];
+}
+
+export interface QuestionPlan extends PlannedQuestions {
   /** The known answers to `questions`, and those that they imply. */
   inputs: Inputs;
 }

@@ -8,12 +8,12 @@ import Header from '../../components/layout/Header';
 import PageTitle from '../../components/layout/PageTitle';
 import Screen from '../../components/layout/Screen';
 import PeriodBadge from '../../components/schemes/PeriodBadge';
-import { getFollowUpQuestions, planQuestions } from '../../engine/finder';
+import { getFollowUpQuestions } from '../../engine/finder';
 import { getSchemeText } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { getScheme } from '../../rules';
 import { useIsSchemeAvailable } from '../../store';
-import { useFinder, useFinderRequest } from '../../store/finderContext';
+import { useFinder, usePlannedQuestions } from '../../store/finderContext';
 import UnavailableScreen from '../schemes/UnavailableScreen';
 
 /** The questions that one scheme still needs for an amount. */
@@ -21,7 +21,7 @@ export default function FinderFollowUpScreen({ navigation, route }: ScreenProps<
   const { t } = useTranslation();
   const scheme = getScheme(route.params.schemeId);
   const form = useFinder((state) => state.form);
-  const plan = planQuestions(useFinderRequest());
+  const plan = usePlannedQuestions();
   const questions = getFollowUpQuestions(plan, scheme, route.params.pendingKeys);
 
   if (!useIsSchemeAvailable(scheme)) return <UnavailableScreen scheme={scheme} />;

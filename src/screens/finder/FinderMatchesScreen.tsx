@@ -43,7 +43,9 @@ export default function FinderMatchesScreen({ navigation }: ScreenProps<'FinderM
   const isUpdateAvailable = useIsUpdateAvailable();
   const restartSession = useFinder((finder) => finder.restartSession);
   const { unavailableSchemes } = useFinderSchemes();
-  const request = useFinderRequest();
+  const isFocused = useIsFocused();
+  // Under a follow-up screen, each keystroke would otherwise recalculate every match.
+  const request = useFinderRequest(isFocused);
   const { state } = request;
   const stateCode = state?.code ?? null;
 
@@ -56,7 +58,7 @@ export default function FinderMatchesScreen({ navigation }: ScreenProps<'FinderM
     createEstimateSnapshot(t, { scheme, state, inputs, currentDate }, estimate),
   );
   const title = getTitle(t, candidates);
-  useAnnouncement(useIsFocused() ? title : null);
+  useAnnouncement(isFocused ? title : null);
 
   // The Result receives every answer, so that its related schemes are not ones already ruled out.
   const openResult = (scheme: Scheme) =>

@@ -21,20 +21,22 @@ export default function FinderTopicScreen({ route }: ScreenProps<'FinderTopic'>)
   const { t } = useTranslation();
   const topic = getQuestionTopic(route.params.topicId);
   const form = useFinder((state) => state.form);
-  const { drafts, errors, setDraft } = useStore(form);
   const { plan, stepNumber, fraction, isLastStep, openNextStep } = useFinderStep(topic);
   const questions = getTopicQuestions(plan, topic);
   const inputKeys = questions.map(({ input }) => input.key);
-  const unansweredKeys = inputKeys.filter((key) => errors[key]);
   // The shortcut is withdrawn after a Yes or a "Not sure", which it would contradict.
-  const canAnswerNone =
-    topic.isChecklist &&
-    unansweredKeys.length > 0 &&
-    inputKeys.every((key) => drafts[key] === undefined || drafts[key] === false);
+  const canAnswerNone = useStore(
+    form,
+    ({ drafts, errors }) =>
+      topic.isChecklist &&
+      inputKeys.some((key) => errors[key]) &&
+      inputKeys.every((key) => drafts[key] === undefined || drafts[key] === false),
+  );
 
   /** Gives each unanswered question a No, or "Not sure" for null. */
   const answerRestAndContinue = (answer: false | null) => {
-    unansweredKeys.forEach((key) => setDraft(key, answer));
+    const { errors, setDraft } = form.getState();
+    inputKeys.filter((key) => errors[key]).forEach((key) => setDraft(key, answer));
     openNextStep();
   };
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
 
-import { getPlannedTopics, planQuestions } from '../../engine/finder';
+import { getPlannedTopics } from '../../engine/finder';
 import { QUESTION_TOPICS, type QuestionTopic } from '../../rules';
-import { useFinderRequest } from '../../store/finderContext';
+import { usePlannedQuestions } from '../../store/finderContext';
 
 /** The first step's share of the bar. It is fixed, since the step count is not yet known. */
 const FIRST_STEP_FRACTION = 0.1;
@@ -11,7 +11,7 @@ const FIRST_STEP_FRACTION = 0.1;
 /** Locates the screen of `topic`, or the situations screen for null, among the planned steps. */
 export function useFinderStep(topic: QuestionTopic | null) {
   const navigation = useNavigation();
-  const plan = planQuestions(useFinderRequest());
+  const plan = usePlannedQuestions();
   const plannedTopics = getPlannedTopics(plan);
   const topicIndex = topic ? QUESTION_TOPICS.indexOf(topic) : -1;
   const laterTopics = plannedTopics.filter((other) => QUESTION_TOPICS.indexOf(other) > topicIndex);

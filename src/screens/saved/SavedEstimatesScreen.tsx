@@ -14,6 +14,7 @@ import Button from '../../components/ui/Button';
 import EmptyState from '../../components/ui/EmptyState';
 import SearchField from '../../components/ui/SearchField';
 import SegmentedControl from '../../components/ui/SegmentedControl';
+import { loadSchemeIndex } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { useSavedEstimates } from '../../store';
 
@@ -67,7 +68,12 @@ export default function SavedEstimatesScreen({ navigation }: ScreenProps<'SavedE
                   value={view}
                   onChange={setView}
                 />
-                <SearchField label={t('saved.search')} value={query} onChangeText={setQuery} />
+                <SearchField
+                  label={t('saved.search')}
+                  value={query}
+                  onChangeText={setQuery}
+                  onFocus={loadSchemeIndex}
+                />
               </>
             )}
             <UnreadableEstimatesNotice />

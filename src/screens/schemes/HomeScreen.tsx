@@ -16,6 +16,7 @@ import StateChip from '../../components/state/StateChip';
 import { useOwnState } from '../../components/state/useOwnState';
 import IconButton from '../../components/ui/IconButton';
 import SearchField from '../../components/ui/SearchField';
+import { loadSchemeIndex } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 
 export default function HomeScreen({ navigation }: ScreenProps<'Home'>) {
@@ -47,6 +48,7 @@ export default function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         placeholder={t('schemes.searchPlaceholder')}
         value={query}
         onChangeText={setQuery}
+        onFocus={loadSchemeIndex}
       />
       {resultsQuery !== '' ? (
         <SearchResults query={resultsQuery} onClearQuery={() => setQuery('')} />
