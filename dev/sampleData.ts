@@ -47,8 +47,8 @@ const SAMPLE_ESTIMATES: SampleEstimate[] = [
   { label: 'Our house', schemeId: 'rooftop-solar', stateCode: 'MH', inputs: { capacityKw: 5 } },
 ];
 
-export async function saveSampleEstimates(store: SavedEstimatesState) {
-  const { t } = createI18n('en');
+export async function saveSampleEstimates(store: SavedEstimatesState, languageCode = 'en') {
+  const { t } = createI18n(languageCode);
   for (const sample of SAMPLE_ESTIMATES) {
     const scheme = getScheme(sample.schemeId);
     const snapshot = createEstimateSnapshot(t, {

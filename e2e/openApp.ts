@@ -67,7 +67,7 @@ export async function openApp({
     const context = await browser.newContext({
       viewport: { width, height },
       deviceScaleFactor: 2,
-      locale: 'en-IN',
+      locale: `${settings.language ?? 'en'}-IN`,
       timezoneId: 'Asia/Kolkata',
       permissions: ['clipboard-read', 'clipboard-write'],
     });

@@ -36,5 +36,5 @@ export async function swipeRow(name, distance = 240) {
 export async function openPerson(label) {
   await pressButton('See all');
   await pressRadio('By person, View');
-  await pressButton(new RegExp(`^${label.replace(/[$(){}]/g, '\\$&')}, `));
+  await pressButton(new RegExp(label.replace(/[$(){}]/g, '\\$&')));
 }

@@ -7,7 +7,7 @@ interface TextVariantSpec {
   letterSpacing: number;
   /** The size in Indian scripts, whose words are wider and have no break points. */
   indicFontSize: number;
-  /** The limit on the phone's text scale, so that one word of large type fits a 320 dp line. */
+  /** The limit on the phone's text scale. Large type grows less, as on Android 14 and later. */
   maxScale: number;
 }
 
@@ -22,19 +22,19 @@ function defineVariant(
 
 export const textVariants = {
   amount: defineVariant([52, 56], 'black', { letterSpacing: -1.5, maxScale: 1 }),
-  title: defineVariant([32, 36], 'black', { letterSpacing: -1, indicFontSize: 25, maxScale: 1.2 }),
+  title: defineVariant([32, 36], 'black', { letterSpacing: -1, indicFontSize: 25, maxScale: 1.5 }),
   subtitle: defineVariant([26, 30], 'black', {
     letterSpacing: -0.7,
     indicFontSize: 21,
-    maxScale: 1.3,
+    maxScale: 1.6,
   }),
   heading: defineVariant([20, 26], 'black', {
     letterSpacing: -0.3,
     indicFontSize: 18,
-    maxScale: 1.6,
+    maxScale: 1.8,
   }),
-  figure: defineVariant([17, 22], 'black', { indicFontSize: 16, maxScale: 1.8 }),
-  label: defineVariant([17, 22], 'bold', { indicFontSize: 16, maxScale: 1.8 }),
+  figure: defineVariant([17, 22], 'black', { indicFontSize: 16 }),
+  label: defineVariant([17, 22], 'bold', { indicFontSize: 16 }),
   body: defineVariant([16, 22], 'medium', { indicFontSize: 15 }),
   bodyBold: defineVariant([16, 22], 'bold', { indicFontSize: 15 }),
   caption: defineVariant([14, 19], 'medium'),

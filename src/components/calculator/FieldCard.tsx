@@ -4,7 +4,7 @@ import type { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { getSchemeText } from '../../i18n';
-import { usePinView } from '../layout/ScrollColumn';
+import { usePinView } from '../ui/ScrollColumn';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import type { FieldProps } from './fieldProps';
@@ -35,7 +35,7 @@ export default function FieldCard({
   );
 
   useEffect(() => {
-    if (cardRef.current && (isFocused || revealRequest)) return pinView?.(cardRef.current);
+    if (cardRef.current && (isFocused || revealRequest)) return pinView?.('card', cardRef.current);
   }, [isFocused, revealRequest, pinView]);
 
   const label = getSchemeText(t, scheme, `inputs.${input.key}.label`);

@@ -77,7 +77,7 @@ export default function NumberField({ children, ...fieldProps }: NumberFieldProp
         onBlur={handleBlur}
         leading={
           isMoney && (
-            <AppText variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.unit}>
+            <AppText variant="heading" maxScale={MAX_FONT_SCALE} style={styles.unit}>
               {unit}
             </AppText>
           )
@@ -87,7 +87,7 @@ export default function NumberField({ children, ...fieldProps }: NumberFieldProp
             <AppText
               variant="bodyBold"
               color="textSecondary"
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxScale={MAX_FONT_SCALE}
               style={styles.unit}
             >
               {unitLabel}

@@ -38,7 +38,7 @@ export default function SituationOption({ situation, isSelected, onPress }: Situ
       {!isNarrow && (
         <CategoryThumbnail category={situation.category} illustration={situation.illustration} />
       )}
-      <AppText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.label}>
+      <AppText variant="label" maxScale={MAX_FONT_SCALE} style={styles.label}>
         {label}
       </AppText>
       <Icon

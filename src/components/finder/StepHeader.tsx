@@ -26,7 +26,7 @@ export default function StepHeader({ stepNumber, fraction, children }: StepHeade
       <View aria-hidden style={styles.track}>
         <View style={[styles.bar, { width: `${fraction * 100}%` }]} />
       </View>
-      <AppText variant="captionBold" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <AppText variant="captionBold" maxScale={MAX_FONT_SCALE}>
         {t('finder.step', { stepNumber })}
       </AppText>
       {children}

@@ -9,10 +9,14 @@ import { cardStyle } from '../ui/Card';
 import Illustration from '../ui/Illustration';
 import { useIsNarrowLayout } from '../ui/useIsNarrowLayout';
 
+/** Below this width, a half-width tile needs smaller type for a long name. */
+const MIN_WIDTH_FOR_BODY_TYPE = 360;
+
 export default function CategoryGrid() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isNarrow = useIsNarrowLayout();
+  const isTight = useIsNarrowLayout(MIN_WIDTH_FOR_BODY_TYPE) && !isNarrow;
   return (
     <View style={styles.grid}>
       {CATEGORIES.map((category) => {
@@ -31,7 +35,7 @@ export default function CategoryGrid() {
             ]}
           >
             <Illustration name={category} size={54} />
-            <AppText variant="bodyBold">{name}</AppText>
+            <AppText variant={isTight ? 'captionBold' : 'bodyBold'}>{name}</AppText>
             <AppText variant="caption" color="textSecondary">
               {countText}
             </AppText>

@@ -19,8 +19,9 @@ export default function AppFrame({ children }: { children: ReactNode }) {
       <StatusBar style="dark" />
       <KeyboardAvoidingView behavior="padding" style={styles.root}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <SheetHost>{children}</SheetHost>
-          <ToastHost />
+          <ToastHost>
+            <SheetHost>{children}</SheetHost>
+          </ToastHost>
         </SafeAreaProvider>
       </KeyboardAvoidingView>
     </GestureHandlerRootView>

@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, contentColumn, outlines, spacing } from '../../theme';
-import ScrollColumn from './ScrollColumn';
+import { colors, contentColumn, spacing } from '../../theme';
+import ScrollColumn from '../ui/ScrollColumn';
+import Footer from './Footer';
 
 interface ScreenProps {
   /** Fixed at the top, usually a `Header`. */
   header?: ReactNode;
-  /** The main action, fixed above the keyboard and the safe area. */
+  /** The main action, fixed above the keyboard and the safe area. It needs the navigator. */
   footer?: ReactNode;
   /** The content is a list that scrolls by itself, with `useScrollContentStyle`. */
   isList?: boolean;
@@ -33,11 +34,7 @@ export default function Screen({ header, footer, isList = false, children }: Scr
     <View style={[styles.screen, insetStyle]}>
       {header}
       {isList ? children : <ScrollColumn style={contentStyle}>{children}</ScrollColumn>}
-      {footer && (
-        <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}>
-          <View style={styles.footerContent}>{footer}</View>
-        </View>
-      )}
+      {footer && <Footer>{footer}</Footer>}
     </View>
   );
 }
@@ -45,11 +42,4 @@ export default function Screen({ header, footer, isList = false, children }: Scr
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.canvas },
   content: { ...contentColumn, paddingTop: spacing.xs, gap: spacing.md },
-  footer: {
-    borderTopWidth: outlines.regular.borderWidth,
-    borderTopColor: colors.text,
-    backgroundColor: colors.surface,
-    paddingTop: spacing.md,
-  },
-  footerContent: { ...contentColumn, gap: spacing.md },
 });

@@ -10,7 +10,7 @@ export default function Wordmark() {
   return (
     <View style={styles.row}>
       <Illustration name="logo" size={36} />
-      <AppText variant="subtitle" maxFontSizeMultiplier={1}>
+      <AppText variant="subtitle" maxScale={1}>
         {t('common.appName')}
       </AppText>
     </View>

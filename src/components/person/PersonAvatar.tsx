@@ -13,7 +13,7 @@ export default function PersonAvatar({ label }: { label: string }) {
   const backgroundColor = FILLS[initial.charCodeAt(0) % FILLS.length];
   return (
     <View aria-hidden style={[styles.avatar, { backgroundColor }]}>
-      <AppText variant="heading" maxFontSizeMultiplier={1}>
+      <AppText variant="heading" maxScale={1}>
         {initial}
       </AppText>
     </View>

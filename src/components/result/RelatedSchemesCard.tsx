@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { findRelatedSchemes, getRelatedSchemeInputs, type EstimateRequest } from '../../engine';
 import { getSchemeText } from '../../i18n';
 import type { StackParamList } from '../../navigation/types';
 import type { Scheme } from '../../rules';
 import { isSchemeAvailable, useRulesFlags } from '../../store';
+import { spacing } from '../../theme';
 import CategoryThumbnail from '../schemes/CategoryThumbnail';
 import Card from '../ui/Card';
 import DividedList from '../ui/DividedList';
@@ -34,7 +36,7 @@ export default function RelatedSchemesCard({ request }: { request: EstimateReque
     });
 
   return (
-    <Card title={t('result.mayStillFit')} style={{ gap: 0 }}>
+    <Card title={t('result.mayStillFit')} style={styles.card}>
       <DividedList>
         {schemes.map((scheme) => (
           <ListRow
@@ -49,3 +51,5 @@ export default function RelatedSchemesCard({ request }: { request: EstimateReque
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: 0, paddingBottom: spacing.sm } });

@@ -49,7 +49,12 @@ export default function WhatIfCard({ request, onTryInputs }: WhatIfCardProps) {
       <AppText variant="caption" color="textSecondary">
         {`${question} ${t('result.tapToTry')}`}
       </AppText>
-      <View role="radiogroup" aria-label={question} style={isUpright && styles.columns}>
+      <View
+        collapsable={false}
+        role="radiogroup"
+        aria-label={question}
+        style={isUpright && styles.columns}
+      >
         {bars.map((bar, index) => (
           <WhatIfBar key={index} isUpright={isUpright} {...bar} />
         ))}

@@ -67,12 +67,7 @@ export default function LabelSheet({
   };
 
   const counter = (
-    <AppText
-      variant="caption"
-      color="textSecondary"
-      maxFontSizeMultiplier={1}
-      style={styles.counter}
-    >
+    <AppText variant="caption" color="textSecondary" maxScale={1} style={styles.counter}>
       {`${countGraphemes(text)}/${MAX_LABEL_LENGTH}`}
     </AppText>
   );

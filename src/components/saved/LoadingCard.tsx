@@ -9,7 +9,7 @@ import Card from '../ui/Card';
 export default function LoadingCard() {
   const { t } = useTranslation();
   return (
-    <Card accessible aria-busy style={styles.card}>
+    <Card accessible aria-busy aria-label={t('saved.loading')} style={styles.card}>
       <ActivityIndicator aria-hidden color={colors.primary} />
       <AppText variant="bodyBold">{t('saved.loading')}</AppText>
     </Card>

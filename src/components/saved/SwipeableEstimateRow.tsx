@@ -35,7 +35,7 @@ function SwipeableEstimateRow({ savedEstimate, isLabelHidden }: SwipeableEstimat
     <View aria-hidden style={styles.action}>
       <View style={styles.actionContent}>
         <Icon name="trash-outline" size={24} color="surfaceRaised" />
-        <AppText variant="captionBold" color="surfaceRaised" maxFontSizeMultiplier={1.3}>
+        <AppText variant="captionBold" color="surfaceRaised" maxScale={1.3}>
           {t('saved.delete')}
         </AppText>
       </View>

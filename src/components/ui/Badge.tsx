@@ -25,7 +25,7 @@ interface BadgeProps {
 export default function Badge({ text, tone, icon }: BadgeProps) {
   return (
     <View style={[styles.badge, { backgroundColor: TONE_FILLS[tone] }]}>
-      {icon && <Icon name={icon} size={15} />}
+      {icon && <Icon name={icon} size={14} />}
       <AppText variant="badge">{text}</AppText>
     </View>
   );
@@ -41,11 +41,11 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     alignSelf: 'flex-start',
     borderRadius: radii.input,
-    paddingHorizontal: 10,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs + 1,
+    gap: spacing.xs,
   },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm - 2 },
 });

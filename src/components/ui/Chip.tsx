@@ -26,7 +26,7 @@ export default function Chip({ title, onPress, icon, hasMenu = false, label = ti
       style={({ pressed }) => [styles.chip, pressed && pressedStyles.flat]}
     >
       {icon && <Icon name={icon} size={18} />}
-      <AppText variant="captionBold" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <AppText variant="captionBold" maxScale={MAX_FONT_SCALE}>
         {title}
       </AppText>
       {hasMenu && <Icon name="chevron-down" size={16} />}

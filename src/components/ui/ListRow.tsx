@@ -13,7 +13,7 @@ interface ListRowProps {
   /** A second line under the title. */
   caption?: string;
   icon?: IconName;
-  /** A thumbnail in place of `icon`. */
+  /** A thumbnail in place of `icon`. The row is then named by its content. */
   leading?: ReactNode;
   /** Defaults to a chevron when the row is pressable. Null shows none. */
   trailingIcon?: IconName | null;
@@ -66,7 +66,7 @@ export default function ListRow({
   return (
     <Pressable
       role="button"
-      aria-label={[title, value, caption].filter(Boolean).join(', ')}
+      aria-label={leading ? undefined : [title, value, caption].filter(Boolean).join(', ')}
       aria-expanded={isExpanded}
       onPress={onPress}
       style={({ pressed }) => [styles.row, pressed && pressedStyles.flat]}

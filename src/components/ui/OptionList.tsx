@@ -30,7 +30,7 @@ export default function OptionList<Value>({
     );
   }
   return (
-    <View role="radiogroup" aria-label={label}>
+    <View collapsable={false} role="radiogroup" aria-label={label}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

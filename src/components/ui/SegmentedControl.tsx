@@ -29,6 +29,7 @@ export default function SegmentedControl<Value>({
 }: SegmentedControlProps<Value>) {
   return (
     <View
+      collapsable={false}
       role="radiogroup"
       aria-label={label}
       style={isSeparated ? styles.separatedGroup : styles.group}

@@ -43,7 +43,6 @@ export default function Sheet({ title, onClose, toolbar, children }: SheetProps)
     modal?.present();
     return () => {
       isMountedRef.current = false;
-      Keyboard.dismiss();
       modal?.dismiss();
     };
   }, []);
@@ -81,6 +80,7 @@ export default function Sheet({ title, onClose, toolbar, children }: SheetProps)
       accessibilityLabel={null}
       topInset={topInset}
       enableDynamicSizing={!toolbar}
+      // Without this, a tall sheet does not follow the container when the keyboard opens.
       maxDynamicContentSize={frame.height - topInset}
       snapPoints={toolbar ? FULL_HEIGHT_SNAP_POINTS : undefined}
       animationConfigs={ANIMATION_CONFIG}
@@ -91,6 +91,7 @@ export default function Sheet({ title, onClose, toolbar, children }: SheetProps)
       onDismiss={handleDismiss}
     >
       <View
+        collapsable={false}
         role="dialog"
         aria-label={title}
         aria-modal

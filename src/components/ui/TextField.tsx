@@ -1,8 +1,10 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { colors, outlines, radii, spacing } from '../../theme';
 import { textVariants, type TextVariant } from '../../theme/typography';
+import { usePinView } from './ScrollColumn';
 import { getTextStyle } from './textStyle';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -18,9 +20,9 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   hasError?: boolean;
   /** Rounds the ends fully, for a search field. */
   isRound?: boolean;
-  ref?: Ref<TextInput>;
 }
 
+/** Leaves `autoCorrect` on, because Android keyboards transliterate through their suggestions. */
 export default function TextField({
   label,
   variant = 'body',
@@ -33,6 +35,14 @@ export default function TextField({
   ...inputProps
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
+  const { t } = useTranslation();
+  const frameRef = useRef<View>(null);
+  const pinView = usePinView();
+
+  useEffect(() => {
+    if (isFocused && frameRef.current) return pinView?.('input', frameRef.current);
+  }, [isFocused, pinView]);
+
   // `lineHeight` is left out because it moves the text of a single-line input off centre on iOS.
   const { fontFamily, fontSize } = getTextStyle(
     variant,
@@ -40,6 +50,7 @@ export default function TextField({
   );
   return (
     <View
+      ref={frameRef}
       style={[
         fieldStyle,
         isRound && styles.round,
@@ -51,7 +62,7 @@ export default function TextField({
       <TextInput
         aria-label={label}
         autoComplete="off"
-        autoCorrect={false}
+        inputAccessoryViewButtonLabel={t('common.ok')}
         maxFontSizeMultiplier={textVariants[variant].maxScale}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primary}

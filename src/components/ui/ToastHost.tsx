@@ -1,3 +1,4 @@
+import { createContext, useContext, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
@@ -8,8 +9,6 @@ import TextButton from './TextButton';
 
 const TOAST_TYPE = 'message';
 const DEFAULT_DURATION_MS = 3000;
-/** Clears a screen's footer. */
-const BOTTOM_OFFSET = 96;
 
 interface ToastContent {
   text: string;
@@ -43,20 +42,39 @@ function renderToast({ props: { text, action }, isVisible }: ToastConfigParams<T
 
 const TOAST_CONFIG: ToastConfig = { [TOAST_TYPE]: renderToast, success: () => null };
 
-export default function ToastHost() {
+const SetFooterHeightContext = createContext<(height: number) => void>(() => {
+  throw new Error('Footer must be rendered inside ToastHost');
+});
+
+/** Lets the focused screen keep toasts clear of its footer. */
+export function useSetFooterHeight() {
+  return useContext(SetFooterHeightContext);
+}
+
+/** Draws toasts above `children`. */
+export default function ToastHost({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  // The library fixes its offset when a toast is shown, but a toast can outlast its screen.
+  const bottom = Math.max(footerHeight, insets.bottom) + spacing.md;
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
-      avoidKeyboard={false}
-      swipeable={false}
-    />
+    <SetFooterHeightContext value={setFooterHeight}>
+      {children}
+      <View style={[styles.anchor, { bottom }]}>
+        <Toast
+          config={TOAST_CONFIG}
+          position="bottom"
+          bottomOffset={0}
+          avoidKeyboard={false}
+          swipeable={false}
+        />
+      </View>
+    </SetFooterHeightContext>
   );
 }
 
 const styles = StyleSheet.create({
+  anchor: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
   toast: {
     minHeight: 56,
     borderRadius: radii.button,

@@ -9,15 +9,14 @@ import EmptyState from '../../components/ui/EmptyState';
 export default function CrashScreen({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
   return (
-    <Screen
-      header={<Header leading={<Wordmark />} />}
-      footer={<Button icon="refresh" title={t('common.tryAgain')} onPress={onRetry} />}
-    >
+    <Screen header={<Header leading={<Wordmark />} />}>
       <EmptyState
         icon="warning-outline"
         title={t('onboarding.crashTitle')}
         body={t('onboarding.crashBody')}
-      />
+      >
+        <Button icon="refresh" title={t('common.tryAgain')} onPress={onRetry} />
+      </EmptyState>
     </Screen>
   );
 }

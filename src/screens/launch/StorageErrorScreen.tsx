@@ -12,28 +12,19 @@ export default function StorageErrorScreen() {
   const stores = useStores();
   const continueWithDefaults = usePreferences((state) => state.continueWithDefaults);
   return (
-    <Screen
-      header={<Header leading={<Wordmark />} />}
-      footer={
-        <>
-          <Button
-            icon="refresh"
-            title={t('common.tryAgain')}
-            onPress={() => hydrateStores(stores)}
-          />
-          <Button
-            variant="secondary"
-            title={t('onboarding.continueAnyway')}
-            onPress={continueWithDefaults}
-          />
-        </>
-      }
-    >
+    <Screen header={<Header leading={<Wordmark />} />}>
       <EmptyState
         icon="phone-portrait-outline"
         title={t('onboarding.storageErrorTitle')}
         body={t('onboarding.storageErrorBody')}
-      />
+      >
+        <Button icon="refresh" title={t('common.tryAgain')} onPress={() => hydrateStores(stores)} />
+        <Button
+          variant="secondary"
+          title={t('onboarding.continueAnyway')}
+          onPress={continueWithDefaults}
+        />
+      </EmptyState>
     </Screen>
   );
 }

@@ -43,7 +43,7 @@ export default function HowToApplyScreen({ route }: ScreenProps<'HowToApply'>) {
         {getSchemeTextList(t, scheme, 'applicationSteps').map((step, index) => (
           <View key={index} accessible style={styles.step}>
             <View style={styles.stepNumber}>
-              <AppText variant="badge" maxFontSizeMultiplier={1}>
+              <AppText variant="badge" maxScale={1}>
                 {String(index + 1)}
               </AppText>
             </View>

@@ -3,17 +3,26 @@ import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { spacing } from '../../theme';
 
+/** When a card is taller than the viewport, its focused input decides which part shows. */
+type PinRole = 'card' | 'input';
+
 /**
  * Scrolls `view` into sight, and again after each change of layout, until the user scrolls or the
  * returned function is called.
  */
-type PinView = (view: View) => () => void;
+type PinView = (role: PinRole, view: View) => () => void;
 
 const PinViewContext = createContext<PinView | null>(null);
 
 /** Lets a focused field stay visible while the keyboard opens. Null outside a `ScrollColumn`. */
 export function usePinView(): PinView | null {
   return useContext(PinViewContext);
+}
+
+function measureView(view: View, ancestor: View): Promise<{ top: number; height: number }> {
+  return new Promise((resolve) =>
+    view.measureLayout(ancestor, (_left, top, _width, height) => resolve({ top, height })),
+  );
 }
 
 interface ScrollColumnProps {
@@ -24,30 +33,36 @@ interface ScrollColumnProps {
 export default function ScrollColumn({ style, children }: ScrollColumnProps) {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const pinnedViewRef = useRef<View | null>(null);
+  const pinnedViewsRef = useRef<Partial<Record<PinRole, View>>>({});
   const viewportRef = useRef({ offset: 0, height: 0 });
 
-  const revealPinnedView = () => {
-    if (!contentRef.current || viewportRef.current.height === 0) return;
-    pinnedViewRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      const viewport = viewportRef.current;
+  const revealPinnedViews = async () => {
+    const content = contentRef.current;
+    const viewport = viewportRef.current;
+    if (!content || viewport.height === 0) return;
+    const { card, input } = pinnedViewsRef.current;
+    let { offset } = viewport;
+    for (const view of [card, input]) {
+      if (!view) continue;
+      const { top, height } = await measureView(view, content);
       const offsetShowingBottom = top + height + spacing.sm - viewport.height;
-      const offset = Math.min(top - spacing.sm, Math.max(viewport.offset, offsetShowingBottom));
-      if (offset !== viewport.offset) scrollRef.current?.scrollTo({ y: offset });
-    });
+      offset = Math.min(top - spacing.sm, Math.max(offset, offsetShowingBottom));
+    }
+    if (offset !== viewport.offset) scrollRef.current?.scrollTo({ y: offset });
   };
 
-  const [pinView] = useState<PinView>(() => (view: View) => {
-    pinnedViewRef.current = view;
-    revealPinnedView();
+  const [pinView] = useState<PinView>(() => (role: PinRole, view: View) => {
+    pinnedViewsRef.current[role] = view;
+    void revealPinnedViews();
     return () => {
-      if (pinnedViewRef.current === view) pinnedViewRef.current = null;
+      if (pinnedViewsRef.current[role] === view) pinnedViewsRef.current[role] = undefined;
     };
   });
 
   return (
     <ScrollView
       ref={scrollRef}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={50}
       onScroll={({ nativeEvent }) => {
@@ -55,11 +70,11 @@ export default function ScrollColumn({ style, children }: ScrollColumnProps) {
       }}
       onLayout={({ nativeEvent }) => {
         viewportRef.current.height = nativeEvent.layout.height;
-        revealPinnedView();
+        void revealPinnedViews();
       }}
-      onContentSizeChange={revealPinnedView}
+      onContentSizeChange={revealPinnedViews}
       onScrollBeginDrag={() => {
-        pinnedViewRef.current = null;
+        pinnedViewsRef.current = {};
       }}
     >
       <View ref={contentRef} collapsable={false} style={style}>

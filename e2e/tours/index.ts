@@ -1,0 +1,33 @@
+import type { Page } from 'playwright-core';
+
+import { createDriver } from '../createDriver';
+import { withApp, type AppOptions } from '../openApp';
+import { FINDER_TOURS } from './finderTours';
+import { LAUNCH_TOURS } from './launchTours';
+import { SAVED_TOURS } from './savedTours';
+import { SCHEME_TOURS } from './schemeTours';
+import type { Tour } from './tour';
+
+export { EVERY_SCHEME_TOUR } from './schemeTours';
+
+/** Together these reach every designed state of every screen. */
+export const TOURS = [...LAUNCH_TOURS, ...SCHEME_TOURS, ...SAVED_TOURS, ...FINDER_TOURS];
+
+export interface Device extends Pick<AppOptions, 'height' | 'fontScale'> {
+  language: string;
+  width: number;
+}
+
+export function getDeviceName({ language, width, fontScale = 1 }: Device): string {
+  return `${language}-${width}-${fontScale * 100}`;
+}
+
+export function runTour(
+  tour: Tour,
+  device: Device,
+  visitState: (page: Page, stateName: string) => Promise<void>,
+): Promise<void> {
+  return withApp({ ...tour.options, ...device }, (page) =>
+    tour.run(createDriver(page, device.language), (stateName) => visitState(page, stateName)),
+  );
+}
