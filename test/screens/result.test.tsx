@@ -1,8 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { RULES_VERSION } from '../../src/rules';
 import { chooseState, getQuestion, pressButton, pressRadio, runCalculator } from '../appActions';
 import { advanceTime, renderApp } from '../renderApp';
+
+const MILLISECONDS_PER_DAY = 86_400_000;
 
 const getAmount = () => screen.getByTestId('amount');
 
@@ -34,7 +37,7 @@ describe('the explanation', () => {
   });
 
   test('a pack more than a year old says so', async () => {
-    jest.setSystemTime(new Date('2028-01-11T10:00:00+05:30'));
+    jest.setSystemTime(Date.parse(RULES_VERSION) + 370 * MILLISECONDS_PER_DAY);
     await renderApp();
 
     await runCalculator('farmer-income-support');
