@@ -15,8 +15,9 @@ export async function seedStorage(services: Services, scenario: Scenario) {
     stateCode: scenario.stateCode ?? null,
     disclaimerAcceptedAt: scenario.isOnboarded ? new Date().toISOString() : null,
   });
-  if (scenario.hasSampleEstimates)
+  if (scenario.hasSampleEstimates) {
     await saveSampleEstimates(savedEstimates.getState(), scenario.language);
+  }
 
   // `updatePreferences` returns before its write, which takes only microtasks in a browser.
   await new Promise((resolve) => setTimeout(resolve, 0));

@@ -3,7 +3,7 @@ import './stubFontImports';
 import type { Page } from 'playwright-core';
 
 import type { Inputs } from '../src/engine';
-import { createI18n, getOptionLabel, getSchemeText } from '../src/i18n';
+import { createI18n, getInputLabel, getOptionLabel, getSchemeText } from '../src/i18n';
 import { getScheme } from '../src/rules';
 
 /** Returns a user's actions on an app that runs in `language`. */
@@ -52,7 +52,7 @@ export function createDriver(page: Page, language = 'en') {
     for (const { key, type, options = [] } of scheme.inputs) {
       const value = inputs[key];
       if (value === undefined) continue;
-      const question = getSchemeText(t, scheme, `inputs.${key}.label`);
+      const question = getInputLabel(t, scheme, key);
       if (type === 'number') {
         await typeText(question, String(value));
       } else if (type === 'boolean') {

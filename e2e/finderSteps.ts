@@ -3,7 +3,7 @@ import './stubFontImports';
 import type { Page } from 'playwright-core';
 
 import type { FinderAnswers } from '../src/engine/finder';
-import { createI18n, getOptionLabel, getSchemeText, translateMessage } from '../src/i18n';
+import { createI18n, getInputLabel, getOptionLabel, translateMessage } from '../src/i18n';
 import { SCHEMES } from '../src/rules';
 
 /** Returns the steps of the finder for an app that runs in `language`. */
@@ -22,7 +22,7 @@ export function createFinderSteps(page: Page, language = 'en') {
   async function answerQuestion(key: string, answer: FinderAnswers[string]) {
     const scheme = SCHEMES.find(({ inputs }) => inputs.some((input) => input.key === key));
     if (!scheme) throw new Error(`No scheme has input "${key}"`);
-    const question = getSchemeText(t, scheme, `inputs.${key}.label`);
+    const question = getInputLabel(t, scheme, key);
     if (typeof answer === 'number') {
       await page.getByRole('textbox', { name: question }).fill(String(answer));
     } else if (typeof answer === 'string') {

@@ -19,7 +19,7 @@ export interface AppOptions extends Pick<
   scenario?: Scenario;
 }
 
-export interface RunningApp {
+interface RunningApp {
   page: Page;
   /** Closes the browser. Rejects if the page threw or requested another host. */
   close(): Promise<void>;

@@ -24,7 +24,7 @@ function sumInstructionBytesByPackage(sourceMap: TraceMap): [string, number][] {
     bytesByPackage.set(previous.packageName, byteCount + offset - previous.offset);
     previous = { offset, packageName: source ? getPackageName(source) : previous.packageName };
   });
-  return [...bytesByPackage].sort(([, a], [, b]) => b - a);
+  return [...bytesByPackage].sort(([, leftBytes], [, rightBytes]) => rightBytes - leftBytes);
 }
 
 function sumValues(values: number[]): number {

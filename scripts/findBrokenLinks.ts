@@ -2,7 +2,7 @@ import type { Scheme } from '../src/rules';
 
 type LinkedScheme = Pick<Scheme, 'id' | 'sourceUrl' | 'applyUrl' | 'references'>;
 
-export interface BrokenLink {
+interface BrokenLink {
   url: string;
   reason: string;
   schemeIds: string[];

@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import type { Scheme, State } from '../src/rules';
 
 /** The checksum of each released `rulesVersion`. */
-export type RulesHistory = Record<string, string>;
+type RulesHistory = Record<string, string>;
 
 /** Leaves out text, so that rewording a scheme needs no new version. */
 function getSchemeRules(scheme: Scheme) {
@@ -33,7 +33,9 @@ function getSchemeRules(scheme: Scheme) {
 /** A `JSON.stringify` replacer that makes the output independent of key order. */
 function sortKeys(_key: string, value: unknown) {
   if (value === null || typeof value !== 'object' || Array.isArray(value)) return value;
-  return Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)));
+  return Object.fromEntries(
+    Object.entries(value).sort(([leftKey], [rightKey]) => (leftKey < rightKey ? -1 : 1)),
+  );
 }
 
 /** Returns a checksum of the data that decides an amount or an eligibility. */

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import { createI18n, getSchemeText } from '../src/i18n';
+import { createI18n, getInputLabel, getSchemeText } from '../src/i18n';
 import { getScheme } from '../src/rules';
 import { advanceTime } from './renderApp';
 
@@ -27,7 +27,7 @@ export async function typeText(label, text) {
 
 /** Returns the question of an input, as the form shows it. */
 export function getQuestion(schemeId, inputKey) {
-  return getSchemeText(t, getScheme(schemeId), `inputs.${inputKey}.label`);
+  return getInputLabel(t, getScheme(schemeId), inputKey);
 }
 
 /** Goes from Home to a scheme's detail through its category. */

@@ -47,13 +47,8 @@ export interface FormulaResult {
 /** A scheme's arithmetic. It runs only for inputs that no exclusion matches. */
 export type Formula = (context: FormulaContext) => FormulaResult;
 
-export class MissingInputError extends Error {
-  constructor(
-    schemeId: string,
-    readonly inputKey: string,
-  ) {
-    super(`Scheme "${schemeId}" has no valid value for input "${inputKey}"`);
-  }
+function createMissingInputError(scheme: Scheme, inputKey: string): Error {
+  return new Error(`Scheme "${scheme.id}" has no valid value for input "${inputKey}"`);
 }
 
 /** Returns an assumed parameter in its input's unit: percent for a rate in basis points. */
@@ -74,17 +69,17 @@ export function createFormulaContext(
       const value = inputs[key];
       if (typeof value === 'number') return value;
       const assumedParam = scheme.inputs.find((input) => input.key === key)?.assumedParam;
-      if (!assumedParam) throw new MissingInputError(scheme.id, key);
+      if (!assumedParam) throw createMissingInputError(scheme, key);
       return getAssumedValue(scheme, assumedParam);
     },
     getBoolean(key) {
       const value = inputs[key];
-      if (typeof value !== 'boolean') throw new MissingInputError(scheme.id, key);
+      if (typeof value !== 'boolean') throw createMissingInputError(scheme, key);
       return value;
     },
     getOption(key) {
       const value = inputs[key];
-      if (typeof value !== 'string') throw new MissingInputError(scheme.id, key);
+      if (typeof value !== 'string') throw createMissingInputError(scheme, key);
       return value;
     },
     createMessage(messageKey, values) {

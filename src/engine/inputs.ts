@@ -19,18 +19,20 @@ export function pickVisibleInputs(scheme: Scheme, inputs: Inputs): Inputs {
   return visibleInputs;
 }
 
+function getUnansweredInputDefs(scheme: Scheme, inputs: Inputs): InputDef[] {
+  return scheme.inputs.filter(
+    (input) => inputs[input.key] === undefined && isInputVisible(input, inputs),
+  );
+}
+
 /** Returns the visible optional inputs that have no value. */
 export function getSkippedInputDefs(scheme: Scheme, inputs: Inputs): InputDef[] {
-  return scheme.inputs.filter(
-    (input) => !input.required && inputs[input.key] === undefined && isInputVisible(input, inputs),
-  );
+  return getUnansweredInputDefs(scheme, inputs).filter((input) => !input.required);
 }
 
 /** Returns the visible required inputs that have no value, such as a "Not sure" in the finder. */
 export function getUnknownInputDefs(scheme: Scheme, inputs: Inputs): InputDef[] {
-  return scheme.inputs.filter(
-    (input) => input.required && inputs[input.key] === undefined && isInputVisible(input, inputs),
-  );
+  return getUnansweredInputDefs(scheme, inputs).filter((input) => input.required);
 }
 
 export function getDefaultInputs(scheme: Scheme): Inputs {

@@ -1,8 +1,8 @@
 import { foldCharacters } from './characters';
 import { SCALE_WORDS, UNIT_WORDS } from './numberWords';
 
-export type NumberInputError = 'empty' | 'invalid' | 'ambiguous';
-export type ParsedNumber = { value: number } | { error: NumberInputError };
+type NumberInputError = 'empty' | 'invalid' | 'ambiguous';
+type ParsedNumber = { value: number } | { error: NumberInputError };
 
 const INVALID: ParsedNumber = { error: 'invalid' };
 const AMBIGUOUS: ParsedNumber = { error: 'ambiguous' };

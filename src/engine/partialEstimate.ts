@@ -6,7 +6,7 @@ import { getFormula } from './formulas';
 import { getUnknownInputDefs, pickVisibleInputs } from './inputs';
 import type { Estimate, EstimateRequest, Inputs, InputValue } from './types';
 
-export type PartialEstimate = { estimate: Estimate } | { missingKeys: string[] };
+type PartialEstimate = { estimate: Estimate } | { missingKeys: string[] };
 
 function getPlaceholderValue({ options, defaultValue, min = 0 }: InputDef): InputValue {
   return options?.[0]?.value ?? defaultValue ?? min;

@@ -1,6 +1,6 @@
 import type { Scheme } from '../rules';
 
-export type PeriodStatus = 'open' | 'endingSoon' | 'ended';
+type PeriodStatus = 'open' | 'endingSoon' | 'ended';
 
 const ENDING_SOON_DAYS = 90;
 const MILLISECONDS_PER_DAY = 86_400_000;

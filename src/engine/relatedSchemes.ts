@@ -7,16 +7,16 @@ import type { EstimateRequest, Inputs } from './types';
 
 /** Returns the open schemes for the same situation that the answers do not exclude. */
 export function findRelatedSchemes({ scheme, state, inputs, currentDate }: EstimateRequest) {
-  const isRelated = (other: Scheme) =>
-    other.situations.some((situation) => scheme.situations.includes(situation));
-  const getSchemeInputs = (other: Scheme) =>
-    pickVisibleInputs(other, { ...inputs, ...getImpliedInputs(other, inputs) });
+  const isRelated = (otherScheme: Scheme) =>
+    otherScheme.situations.some((situation) => scheme.situations.includes(situation));
+  const getSchemeInputs = (otherScheme: Scheme) =>
+    pickVisibleInputs(otherScheme, { ...inputs, ...getImpliedInputs(otherScheme, inputs) });
   return SCHEMES.filter(
-    (other) =>
-      other.id !== scheme.id &&
-      isRelated(other) &&
-      !hasPeriodEnded(other, currentDate) &&
-      !isExcluded(other, state, getSchemeInputs(other)),
+    (otherScheme) =>
+      otherScheme.id !== scheme.id &&
+      isRelated(otherScheme) &&
+      !hasPeriodEnded(otherScheme, currentDate) &&
+      !isExcluded(otherScheme, state, getSchemeInputs(otherScheme)),
   );
 }
 

@@ -6,10 +6,10 @@ export interface BenefitItem {
   estimate: Pick<Estimate, 'amountInr' | 'amountPeriod' | 'hasPeriodEnded'>;
 }
 
-export type OmittedBenefit<Item> =
+type OmittedBenefit<Item> =
   { item: Item; reason: 'periodEnded' } | { item: Item; reason: 'incompatible'; countedItem: Item };
 
-export type BenefitTotals = Partial<Record<AmountPeriod, number>>;
+type BenefitTotals = Partial<Record<AmountPeriod, number>>;
 
 /** Splits the items that have an amount into those that a total counts and those it omits. */
 export function partitionBenefits<Item extends BenefitItem>(items: readonly Item[]) {

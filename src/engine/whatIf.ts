@@ -4,13 +4,13 @@ import { calculatePartialEstimate } from './partialEstimate';
 import type { EstimateRequest } from './types';
 import { validateInput } from './validation';
 
-export interface WhatIfPoint {
+interface WhatIfPoint {
   value: number;
   amountInr: number;
   isCurrent: boolean;
 }
 
-export interface WhatIfSeries {
+interface WhatIfSeries {
   inputKey: string;
   /** In ascending order of `value`. */
   points: WhatIfPoint[];

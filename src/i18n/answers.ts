@@ -4,7 +4,7 @@ import { getAssumedValue, getVisibleInputDefs, type Inputs, type InputValue } fr
 import type { InputDef, Scheme } from '../rules';
 import type { AnswerText } from '../store/types';
 import { formatNumber, formatRupees } from '../text/numbers';
-import { getOptionLabel, getSchemeText } from './translate';
+import { getInputLabel, getOptionLabel } from './translate';
 
 type InputUnit = NonNullable<InputDef['unit']>;
 
@@ -42,7 +42,7 @@ export function describeAnswers(t: TFunction, scheme: Scheme, inputs: Inputs): A
   return getVisibleInputDefs(scheme, inputs).map((input) => {
     const value = inputs[input.key];
     return {
-      label: getSchemeText(t, scheme, `inputs.${input.key}.label`),
+      label: getInputLabel(t, scheme, input.key),
       value:
         value === undefined
           ? describeMissingValue(t, scheme, input)

@@ -1,23 +1,19 @@
 export { describeAnswers, formatInputValue, getUnitLabel } from './answers';
 export { changeLanguage, createI18n } from './createI18n';
 export { formatDate, formatRelativeDate } from './dates';
+export { DEFAULT_LANGUAGE, LANGUAGES, resolveLanguageCode } from './languages';
 export {
-  DEFAULT_LANGUAGE,
-  getLanguage,
-  LANGUAGES,
-  resolveLanguageCode,
-  type Language,
-} from './languages';
-export { formatRupeesInWords, formatShortRupees, formatSpokenRupees } from './rupees';
+  formatAmountWithPeriod,
+  formatRupeesInWords,
+  formatSpokenRupees,
+  RUPEE_SCALES,
+} from './rupees';
 export { loadSchemeIndex, matchesState, searchSchemes } from './search';
+export { createEstimateSnapshot, getSnapshotSchemeName, localizeSnapshot } from './snapshot';
 export {
-  createEstimateSnapshot,
-  getSnapshotSchemeName,
-  localizeSnapshot,
-  type LocalizedSnapshot,
-} from './snapshot';
-export {
+  getInputLabel,
   getOptionLabel,
+  getSchemeName,
   getSchemeText,
   getSchemeTextList,
   getStateName,

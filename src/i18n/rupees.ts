@@ -1,10 +1,14 @@
 import type { TFunction } from 'i18next';
 
+import type { AdditionalBenefit } from '../engine';
 import { formatNumber, formatRupees } from '../text/numbers';
 
 const CRORE = { name: 'crore', sizeInr: 10_000_000 } as const;
 const LAKH = { name: 'lakh', sizeInr: 100_000 } as const;
 const THOUSAND = { name: 'thousand', sizeInr: 1_000 } as const;
+
+/** In ascending order. The text of each is `format.scale.<name>`. */
+export const RUPEE_SCALES = [THOUSAND, LAKH, CRORE];
 
 /** Returns "12.5 lakh", or null when `amountInr` is below a lakh or needs over two decimals. */
 function formatExactDecimal(t: TFunction, amountInr: number): string | null {
@@ -40,8 +44,13 @@ export function formatSpokenRupees(t: TFunction, amountInr: number): string {
   return appendCurrencyName(t, amountInr, formatWholeParts(t, amountInr));
 }
 
-/** "₹1.5 lakh" where that is exact, otherwise "₹1,63,850". */
-export function formatShortRupees(t: TFunction, amountInr: number): string {
-  const words = formatExactDecimal(t, amountInr);
-  return words === null ? formatRupees(amountInr) : `₹${words}`;
+/** The amount with its period, such as "₹6,000 per year". */
+export function formatAmountWithPeriod(
+  t: TFunction,
+  { amountInr = 0, amountPeriod }: Pick<AdditionalBenefit<string>, 'amountInr' | 'amountPeriod'>,
+): string {
+  const amount = formatRupees(amountInr);
+  return amountInr === 0 || !amountPeriod
+    ? amount
+    : `${amount} ${t(`common.period.${amountPeriod}`)}`;
 }

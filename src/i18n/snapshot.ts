@@ -13,9 +13,9 @@ import { findScheme, RULES_VERSION, type Scheme } from '../rules';
 import type { EstimateSnapshot } from '../store/types';
 import { describeAnswers } from './answers';
 import { DEFAULT_LANGUAGE } from './languages';
-import { getSchemeText, localizeEstimate } from './translate';
+import { getSchemeName, localizeEstimate } from './translate';
 
-export type LocalizedSnapshot = Pick<EstimateSnapshot, 'schemeName' | 'result' | 'answers'>;
+type LocalizedSnapshot = Pick<EstimateSnapshot, 'schemeName' | 'result' | 'answers'>;
 
 const FNV_OFFSET_BASIS = 0x811c9dc5;
 const FNV_PRIME = 0x01000193;
@@ -49,7 +49,7 @@ export function createEstimateSnapshot(
   const inputs = pickVisibleInputs(scheme, request.inputs);
   return {
     schemeId: scheme.id,
-    schemeName: getSchemeText(t, scheme, 'name'),
+    schemeName: getSchemeName(t, scheme),
     stateCode: state?.code ?? null,
     inputs,
     answers: describeAnswers(t, scheme, inputs),
@@ -66,7 +66,7 @@ export function getSnapshotSchemeName(
   { schemeId, schemeName }: Pick<EstimateSnapshot, 'schemeId' | 'schemeName'>,
 ): string {
   const scheme = findScheme(schemeId);
-  return scheme ? getSchemeText(t, scheme, 'name') : schemeName;
+  return scheme ? getSchemeName(t, scheme) : schemeName;
 }
 
 /** Questions and assumed values can hold parameters, which another `rulesVersion` may change. */

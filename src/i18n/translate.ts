@@ -1,15 +1,9 @@
 import type { TFunction } from 'i18next';
 
-import {
-  mapEstimateMessages,
-  type Estimate,
-  type EstimateResult,
-  type Message,
-  type MessageValues,
-} from '../engine';
+import { mapEstimateMessages, type Estimate, type EstimateResult, type Message } from '../engine';
 import type { Scheme } from '../rules';
 
-export type SchemeTextList = 'limits' | 'warnings' | 'eligibilityNotes' | 'applicationSteps';
+type SchemeTextList = 'limits' | 'warnings' | 'eligibilityNotes' | 'applicationSteps';
 
 /**
  * Returns the text of `key` without interpolating it. Formatters must use this: a nested
@@ -29,14 +23,17 @@ export function localizeEstimate(t: TFunction, estimate: Estimate): EstimateResu
 }
 
 /** Returns the text at `path` in the tree of `extractSchemeText`, such as "benefit.rows.0.label". */
-export function getSchemeText(
-  t: TFunction,
-  scheme: Scheme,
-  path: string,
-  extraValues?: MessageValues,
-): string {
-  const values = { ...scheme.dates, ...scheme.params, ...extraValues };
+export function getSchemeText(t: TFunction, scheme: Scheme, path: string): string {
+  const values = { ...scheme.dates, ...scheme.params };
   return translateMessage(t, { key: `pack.${scheme.id}.${path}`, values });
+}
+
+export function getSchemeName(t: TFunction, scheme: Scheme): string {
+  return getSchemeText(t, scheme, 'name');
+}
+
+export function getInputLabel(t: TFunction, scheme: Scheme, inputKey: string): string {
+  return getSchemeText(t, scheme, `inputs.${inputKey}.label`);
 }
 
 export function getSchemeTextList(t: TFunction, scheme: Scheme, list: SchemeTextList): string[] {

@@ -41,14 +41,14 @@ export function createDraft(input: InputDef, value: InputValue): Draft {
 function parseDraft(
   input: InputDef,
   draft: Draft | undefined,
-  land: LandContext,
+  landContext: LandContext,
 ): { value?: InputValue; error?: FieldError } {
   if (!isNumberDraft(draft)) return { value: draft ?? undefined };
   const { text, landUnit = 'hectare' } = draft;
   const parsed = parseNumberInput(text, landUnit === 'hectare' ? input.unit : landUnit);
   if ('error' in parsed) return parsed.error === 'empty' ? {} : { error: { code: parsed.error } };
   if (landUnit === 'hectare') return parsed;
-  const hectaresPerUnit = getHectaresPerUnit(landUnit, land);
+  const hectaresPerUnit = getHectaresPerUnit(landUnit, landContext);
   if (hectaresPerUnit === null) return { error: { code: 'unknownBigha' } };
   return { value: convertToHectares(parsed.value, hectaresPerUnit) };
 }
@@ -57,7 +57,7 @@ function parseDraft(
 export function parseDrafts(
   inputDefs: readonly InputDef[],
   drafts: Partial<Record<string, Draft>>,
-  land: LandContext,
+  landContext: LandContext,
 ) {
   const inputs: Inputs = {};
   const parseErrors: Partial<Record<string, FieldError>> = {};
@@ -66,7 +66,7 @@ export function parseDrafts(
   for (const input of inputDefs) {
     if (!isInputVisible(input, inputs)) continue;
     visibleInputDefs.push(input);
-    const { value, error } = parseDraft(input, drafts[input.key], land);
+    const { value, error } = parseDraft(input, drafts[input.key], landContext);
     if (value !== undefined) inputs[input.key] = value;
     parseErrors[input.key] = error;
   }

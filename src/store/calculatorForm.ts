@@ -24,7 +24,7 @@ export type CalculatorForm = StoreApi<CalculatorFormState>;
 export function createCalculatorForm(
   inputDefs: readonly InputDef[],
   initialInputs: Inputs,
-  land: LandContext,
+  landContext: LandContext,
 ): CalculatorForm {
   const parseContent = (content: FormContent) => ({
     ...content,
@@ -32,7 +32,7 @@ export function createCalculatorForm(
   });
 
   const form = createStore<CalculatorFormState>((set) => ({
-    ...parseContent({ ...land, drafts: {} }),
+    ...parseContent({ ...landContext, drafts: {} }),
     revealRequest: null,
     setDraft: (key, draft) =>
       set((state) => parseContent({ ...state, drafts: { ...state.drafts, [key]: draft } })),

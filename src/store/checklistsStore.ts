@@ -25,7 +25,7 @@ function indexByPerson(entries: [string, string[]][]): TickedIdsByPerson {
 }
 
 export function createChecklistsStore(storage: KeyValueStorage): StoreApi<ChecklistsState> {
-  const { enqueue, enqueueWrite } = createTaskQueue();
+  const { enqueueTask, enqueueWrite } = createTaskQueue();
 
   return createStore<ChecklistsState>()((set, get) => {
     function mergeIntoState(changes: [string, string[]][]) {
@@ -49,7 +49,7 @@ export function createChecklistsStore(storage: KeyValueStorage): StoreApi<Checkl
       tickedIdsByPerson: indexByPerson([]),
 
       hydrate: () =>
-        enqueue(async () => {
+        enqueueTask(async () => {
           const keys = await listKeys(storage, KEY_PREFIX).catch(() => []);
           const entries = await readEntries(storage, keys);
           mergeIntoState(entries.map(([key, text]) => [parsePersonKey(key), parseTickedIds(text)]));

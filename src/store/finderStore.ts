@@ -43,11 +43,11 @@ export function getFinderAnswers({
   );
 }
 
-/** Held in memory only. `getInitialLand` supplies the State that each session starts with. */
-export function createFinderStore(getInitialLand: () => LandContext): FinderStore {
+/** Held in memory only. `getInitialLandContext` supplies the State that each session starts with. */
+export function createFinderStore(getInitialLandContext: () => LandContext): FinderStore {
   const createSession = () => ({
     situationIds: [],
-    form: createCalculatorForm(listInputDefs(), {}, getInitialLand()),
+    form: createCalculatorForm(listInputDefs(), {}, getInitialLandContext()),
   });
   return createStore<FinderState>((set) => ({
     ...createSession(),

@@ -24,7 +24,7 @@ export function createSavedEstimatesStore(
   checklists: StoreApi<ChecklistsState>,
 ): StoreApi<SavedEstimatesState> {
   const estimateStorage = createEstimateStorage(storage);
-  const { enqueue, enqueueWrite } = createTaskQueue();
+  const { enqueueTask, enqueueWrite } = createTaskQueue();
   let unloadedKeys: string[] = [];
   let deletedEstimates: SavedEstimate[] = [];
   let undoTimer: ReturnType<typeof setTimeout> | undefined;
@@ -78,7 +78,7 @@ export function createSavedEstimatesStore(
 
     function restartUndoTimer() {
       stopUndoTimer();
-      const timer = setTimeout(() => void enqueue(expireDeletes), UNDO_WINDOW_MS);
+      const timer = setTimeout(() => void enqueueTask(expireDeletes), UNDO_WINDOW_MS);
       undoTimer = timer;
 
       async function expireDeletes() {
@@ -98,13 +98,13 @@ export function createSavedEstimatesStore(
       undoableCount: 0,
 
       async hydrate() {
-        await enqueue(loadFirstBatch);
+        await enqueueTask(loadFirstBatch);
         while (unloadedKeys.length > 0) {
           await yieldToEventLoop();
-          await enqueue(() => loadBatch(BATCH_SIZE, get().unreadableCount));
+          await enqueueTask(() => loadBatch(BATCH_SIZE, get().unreadableCount));
         }
         // Covers deletes whose undo window was still open when the app was closed.
-        await enqueue(() => removeOrphanedChecklists(checklists, get(), []));
+        await enqueueTask(() => removeOrphanedChecklists(checklists, get(), []));
       },
 
       saveEstimates: (snapshots, label) =>

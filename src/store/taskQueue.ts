@@ -4,7 +4,7 @@ import type { WriteOutcome } from './types';
 export function createTaskQueue() {
   let previousTask: Promise<unknown> = Promise.resolve();
 
-  function enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
+  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
     const result = previousTask.then(task);
     previousTask = result.catch(() => undefined);
     return result;
@@ -12,11 +12,11 @@ export function createTaskQueue() {
 
   /** Maps a rejection of `task` to `writeFailed`, and completion without a value to `written`. */
   function enqueueWrite(task: () => Promise<WriteOutcome | void>): Promise<WriteOutcome> {
-    return enqueue(task).then(
+    return enqueueTask(task).then(
       (outcome) => outcome ?? 'written',
       () => 'writeFailed',
     );
   }
 
-  return { enqueue, enqueueWrite };
+  return { enqueueTask, enqueueWrite };
 }

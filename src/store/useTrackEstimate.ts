@@ -1,5 +1,3 @@
-import { useCallback } from 'react';
-
 import type { Scheme } from '../rules';
 import { useServices } from '../services/ServicesContext';
 import { useStores } from './StoresContext';
@@ -8,11 +6,8 @@ import { useStores } from './StoresContext';
 export function useTrackEstimate(): (scheme: Scheme, stateCode: string | null) => void {
   const { analyticsSink } = useServices();
   const { preferences } = useStores();
-  return useCallback(
-    ({ id, category }, stateCode) => {
-      if (!preferences.getState().analyticsConsent) return;
-      analyticsSink?.track({ name: 'estimate_run', schemeId: id, category, stateCode });
-    },
-    [analyticsSink, preferences],
-  );
+  return ({ id, category }, stateCode) => {
+    if (!preferences.getState().analyticsConsent) return;
+    analyticsSink?.track({ name: 'estimate_run', schemeId: id, category, stateCode });
+  };
 }

@@ -1,5 +1,7 @@
+import { BASIS_POINTS_PER_PERCENT } from '../engine/money';
+
 const MAX_DECIMAL_COUNT = 4;
-const BASIS_POINTS_PER_PERCENT = 100;
+
 /** Each digit that is followed by 3, 5, 7… digits. */
 const GROUP_END = /\d(?=(\d\d)*\d{3}$)/g;
 

@@ -1,4 +1,4 @@
-export type FontWeight = 'medium' | 'bold' | 'black';
+type FontWeight = 'medium' | 'bold' | 'black';
 
 interface TextVariantSpec {
   fontSize: number;

@@ -1,6 +1,6 @@
 import type { AnalyticsEvent, AnalyticsSink } from '../../src/services/types';
 
-export interface RecordingAnalyticsSink extends AnalyticsSink {
+interface RecordingAnalyticsSink extends AnalyticsSink {
   /** Every tracked event. `clearQueue` leaves it unchanged. */
   events: AnalyticsEvent[];
   clearQueueCount: number;

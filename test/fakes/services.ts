@@ -105,7 +105,7 @@ function createDefaultFakes() {
   };
 }
 
-export type FakeServices = ReturnType<typeof createDefaultFakes>;
+type FakeServices = ReturnType<typeof createDefaultFakes>;
 
 /** Each fake records its calls, as in `services.textSharer.sharedTexts`. */
 export function createFakeServices<Overrides extends Partial<Services> = object>(

@@ -71,7 +71,7 @@ export function createInputsArbitrary(scheme: Scheme): fc.Arbitrary<Inputs> {
 export const stateArbitrary = fc.constantFrom(null, ...STATES);
 
 /** Generates YYYY-MM-DD dates on both sides of every `approvedUntil` in the pack. */
-export const currentDateArbitrary = fc
+const currentDateArbitrary = fc
   .date({ min: new Date('2026-01-01'), max: new Date('2032-12-31'), noInvalidDate: true })
   .map((date) => date.toISOString().slice(0, 10));
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { getSchemeText } from '../../i18n';
+import { getInputLabel } from '../../i18n';
 import { isNumberDraft } from '../../store/calculatorDrafts';
 import Dropdown from '../ui/Dropdown';
 import ErrorText from '../ui/ErrorText';
@@ -24,7 +24,7 @@ export default function ChoiceField(fieldProps: FieldProps) {
   return (
     <FieldCard {...fieldProps}>
       <Control<string | boolean | null>
-        label={getSchemeText(t, scheme, `inputs.${input.key}.label`)}
+        label={getInputLabel(t, scheme, input.key)}
         options={options}
         value={isNumberDraft(draft) ? undefined : draft}
         onChange={(value) => form.getState().setDraft(input.key, value)}

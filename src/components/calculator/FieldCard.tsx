@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { getSchemeText } from '../../i18n';
+import { getInputLabel, getSchemeText } from '../../i18n';
 import { usePinView } from '../ui/ScrollColumn';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
@@ -38,7 +38,7 @@ export default function FieldCard({
     if (cardRef.current && (isFocused || revealRequest)) return pinView?.('card', cardRef.current);
   }, [isFocused, revealRequest, pinView]);
 
-  const label = getSchemeText(t, scheme, `inputs.${input.key}.label`);
+  const label = getInputLabel(t, scheme, input.key);
   return (
     <Card ref={cardRef} collapsable={false}>
       <AppText variant="label">

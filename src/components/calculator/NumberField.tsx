@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { canSuggestCapacity } from '../../engine';
-import { formatInputValue, formatRupeesInWords, getSchemeText, getUnitLabel } from '../../i18n';
+import { formatInputValue, formatRupeesInWords, getInputLabel, getUnitLabel } from '../../i18n';
 import { usePreferences } from '../../store';
 import { isNumberDraft } from '../../store/calculatorDrafts';
 import { formatNumber } from '../../text/numbers';
@@ -67,7 +67,7 @@ export default function NumberField({ children, ...fieldProps }: NumberFieldProp
         variant="heading"
         keyboardType="decimal-pad"
         returnKeyType="done"
-        label={getSchemeText(t, scheme, `inputs.${key}.label`)}
+        label={getInputLabel(t, scheme, key)}
         accessibilityHint={errorText ?? unitLabel ?? undefined}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         value={text}

@@ -1,16 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { RUPEE_SCALES } from '../../i18n';
 import type { InputDef } from '../../rules';
 import { formatNumber } from '../../text/numbers';
 import { spacing } from '../../theme';
 import Chip from '../ui/Chip';
 
-const SCALES = [
-  { name: 'thousand', factor: 1_000 },
-  { name: 'lakh', factor: 100_000 },
-  { name: 'crore', factor: 10_000_000 },
-] as const;
 /** From here up, the user is typing the whole amount. */
 const MAX_SCALED_VALUE = 100;
 
@@ -26,15 +22,17 @@ interface ScaleChipsProps {
 export default function ScaleChips({ input, value, onSelect }: ScaleChipsProps) {
   const { t } = useTranslation();
   const { min = 0, max = Infinity } = input;
-  const scales = SCALES.filter(({ factor }) => value * factor >= min && value * factor <= max);
+  const scales = RUPEE_SCALES.filter(
+    ({ sizeInr }) => value * sizeInr >= min && value * sizeInr <= max,
+  );
   if (value === 0 || value >= MAX_SCALED_VALUE || scales.length === 0) return null;
   return (
     <View style={styles.row}>
-      {scales.map(({ name, factor }) => (
+      {scales.map(({ name, sizeInr }) => (
         <Chip
           key={name}
           title={t(`format.scale.${name}`, { value })}
-          onPress={() => onSelect(formatNumber(value * factor))}
+          onPress={() => onSelect(formatNumber(value * sizeInr))}
         />
       ))}
     </View>

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { getOptionLabel } from '../../i18n';
 import type { InputDef, Scheme } from '../../rules';
-import type { Option } from '../ui/SegmentedControl';
+import type { Option } from '../ui/option';
 
 /** Returns the options of a select or a yes/no input. */
 export function getChoiceOptions(

@@ -4,8 +4,12 @@ import { getSchemeText } from '../../i18n';
 import type { InputDef, Scheme } from '../../rules';
 import type { FieldError } from '../../store/calculatorDrafts';
 
-function describeRange(t: TFunction, { unit }: InputDef, range: { min: number; max: number }) {
-  const values = { min: range.min, max: range.max };
+function describeRange(
+  t: TFunction,
+  { unit }: InputDef,
+  { min, max }: { min: number; max: number },
+) {
+  const values = { min, max };
   if (unit === '₹') return t('calculator.rupeeRangeError', values);
   if (unit === 'hectares') return t('calculator.hectareRangeError', values);
   return t('calculator.rangeError', values);

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { getSchemeText } from '../../i18n';
+import { getInputLabel } from '../../i18n';
 import { isNumberDraft } from '../../store/calculatorDrafts';
 import { colors, outlines, radii } from '../../theme';
 import { getChoiceOptions } from '../calculator/choiceOptions';
@@ -28,7 +28,7 @@ export default function ChoiceQuestion(fieldProps: FieldProps) {
     { value: null, label: t('finder.notSure') },
   ];
   const controlProps = {
-    label: getSchemeText(t, scheme, `inputs.${input.key}.label`),
+    label: getInputLabel(t, scheme, input.key),
     options,
     value: isNumberDraft(draft) ? undefined : draft,
   };

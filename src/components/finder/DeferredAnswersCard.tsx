@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { getDeferredKeys, type FinderRequest } from '../../engine/finder';
+import { getSchemeName } from '../../i18n';
 import Card from '../ui/Card';
 import DividedList from '../ui/DividedList';
 import ListRow from '../ui/ListRow';
-import { getSchemeName } from './finderText';
 
 /** Reopens the deferred questions that were answered, since no topic's screen shows them. */
 export default function DeferredAnswersCard({ request }: { request: FinderRequest }) {

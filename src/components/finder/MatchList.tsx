@@ -8,7 +8,7 @@ import {
   type Match,
   type PendingMatch,
 } from '../../engine/finder';
-import { getSchemeText } from '../../i18n';
+import { getSchemeName, getSchemeText } from '../../i18n';
 import type { Scheme } from '../../rules';
 import { pressedStyles, spacing } from '../../theme';
 import EligibilityBadge from '../result/EligibilityBadge';
@@ -21,7 +21,6 @@ import Card from '../ui/Card';
 import DividedList from '../ui/DividedList';
 import Icon from '../ui/Icon';
 import { useIsNarrowLayout } from '../ui/useIsNarrowLayout';
-import { getSchemeName } from './finderText';
 
 function EstimatedRow({ scheme, estimate, onPress }: EstimatedMatch & { onPress: () => void }) {
   const { t } = useTranslation();

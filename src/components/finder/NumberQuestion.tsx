@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { getSchemeText } from '../../i18n';
+import { getInputLabel } from '../../i18n';
 import { colors, MIN_TOUCH_SIZE, outlines, pressedStyles, radii, spacing } from '../../theme';
 import type { FieldProps } from '../calculator/fieldProps';
 import NumberField from '../calculator/NumberField';
@@ -14,7 +14,7 @@ export default function NumberQuestion(fieldProps: FieldProps) {
   const { form, scheme, input } = fieldProps;
   const { t } = useTranslation();
   const isNotSure = useStore(form, (state) => state.drafts[input.key] === null);
-  const question = getSchemeText(t, scheme, `inputs.${input.key}.label`);
+  const question = getInputLabel(t, scheme, input.key);
   const color = isNotSure ? 'surfaceRaised' : 'text';
 
   const selectNotSure = () => {

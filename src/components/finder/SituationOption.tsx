@@ -6,7 +6,7 @@ import { colors, pressedStyles, shadows, spacing } from '../../theme';
 import CategoryThumbnail from '../schemes/CategoryThumbnail';
 import AppText from '../ui/AppText';
 import { cardStyle } from '../ui/Card';
-import Icon from '../ui/Icon';
+import CheckboxIcon from '../ui/CheckboxIcon';
 import { useIsNarrowLayout } from '../ui/useIsNarrowLayout';
 import { getSituationLabel } from './finderText';
 
@@ -41,11 +41,7 @@ export default function SituationOption({ situation, isSelected, onPress }: Situ
       <AppText variant="label" maxScale={MAX_FONT_SCALE} style={styles.label}>
         {label}
       </AppText>
-      <Icon
-        name={isSelected ? 'checkbox' : 'square-outline'}
-        size={28}
-        color={isSelected ? 'primary' : 'text'}
-      />
+      <CheckboxIcon isChecked={isSelected} />
     </Pressable>
   );
 }

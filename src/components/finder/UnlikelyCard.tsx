@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { EstimatedMatch } from '../../engine/finder';
-import { translateMessage } from '../../i18n';
+import { getSchemeName, translateMessage } from '../../i18n';
 import type { Scheme } from '../../rules';
 import { pressedStyles, spacing } from '../../theme';
 import AppText from '../ui/AppText';
@@ -12,7 +12,6 @@ import DividedList from '../ui/DividedList';
 import Icon from '../ui/Icon';
 import IconText from '../ui/IconText';
 import ListRow from '../ui/ListRow';
-import { getSchemeName } from './finderText';
 
 function UnlikelyRow({ scheme, estimate, onPress }: EstimatedMatch & { onPress: () => void }) {
   const { t } = useTranslation();
@@ -53,7 +52,8 @@ export default function UnlikelyCard({
   onOpenResult,
 }: UnlikelyCardProps) {
   const { t } = useTranslation();
-  const [isExpanded = isExpandedByDefault, setIsExpanded] = useState<boolean>();
+  const [isExpandedByUser, setIsExpandedByUser] = useState<boolean | null>(null);
+  const isExpanded = isExpandedByUser ?? isExpandedByDefault;
   if (matches.length === 0) return null;
   return (
     <Card variant="list">
@@ -62,7 +62,7 @@ export default function UnlikelyCard({
           title={t('finder.unlikelyCount', { count: matches.length })}
           trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
           isExpanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
+          onPress={() => setIsExpandedByUser(!isExpanded)}
         />
         {isExpanded &&
           matches.map((match) => (

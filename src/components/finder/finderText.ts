@@ -1,7 +1,9 @@
 import type { TFunction } from 'i18next';
 
-import { getSchemeText, translateMessage } from '../../i18n';
-import type { QuestionTopic, Scheme, Situation } from '../../rules';
+import type { EstimatedMatch } from '../../engine/finder';
+import { getSchemeName, translateMessage } from '../../i18n';
+import type { QuestionTopic, Situation } from '../../rules';
+import type { NamedBenefitItem } from '../schemes/describeTotals';
 
 export function getSituationLabel(t: TFunction, { id }: Situation): string {
   return translateMessage(t, { key: `finder.situations.${id}`, values: {} });
@@ -11,6 +13,7 @@ export function getTopicText(t: TFunction, { id }: QuestionTopic, field: 'title'
   return translateMessage(t, { key: `finder.topics.${id}.${field}`, values: {} });
 }
 
-export function getSchemeName(t: TFunction, scheme: Scheme): string {
-  return getSchemeText(t, scheme, 'name');
+/** Returns `matches` as the items of `describeTotals`. */
+export function createBenefitItems(t: TFunction, matches: EstimatedMatch[]): NamedBenefitItem[] {
+  return matches.map((match) => ({ ...match, schemeName: getSchemeName(t, match.scheme) }));
 }

@@ -1,13 +1,14 @@
 import type { TFunction } from 'i18next';
 
 import { hasEstimate, type EstimatedMatch, type FinderMatches } from '../../engine/finder';
-import { getSchemeText, translateMessage } from '../../i18n';
+import { getSchemeName, translateMessage } from '../../i18n';
 import type { Scheme } from '../../rules';
-import { formatAmountWithPeriod, getAmountCaption, getStateText } from '../result/resultText';
-import { joinParagraphs, listLines } from '../result/shareText';
+import { formatBulletList, formatNoticeLines, joinParagraphs } from '../../text/chatMessage';
+import { getAmountLine, getSourceLine, getStatusLine, getTitleLine } from '../result/estimateLines';
+import { getStateText } from '../result/resultText';
 import { describeTotals } from '../schemes/describeTotals';
 import { getPeriodText } from '../schemes/getPeriodText';
-import { getSchemeName } from './finderText';
+import { createBenefitItems } from './finderText';
 
 interface ShareContext {
   stateCode: string | null;
@@ -17,13 +18,12 @@ interface ShareContext {
 }
 
 function describeMatch(t: TFunction, { scheme, estimate }: EstimatedMatch, currentDate: string) {
-  const periodText = getPeriodText(t, scheme, currentDate);
   return [
-    `${getSchemeName(t, scheme)} (${getSchemeText(t, scheme, 'shortName')})`,
-    `${getAmountCaption(t, estimate)}: ${formatAmountWithPeriod(t, estimate)}`,
-    `${t(`result.eligibility.${estimate.eligibility}`)} · ${t(`result.confidence.${estimate.confidence}`)}`,
-    ...(periodText ? [`⚠️ ${periodText}`] : []),
-    `${t('schemes.officialSource')}: ${scheme.sourceUrl}`,
+    getTitleLine(t, scheme),
+    getAmountLine(t, estimate),
+    getStatusLine(t, estimate),
+    ...formatNoticeLines([getPeriodText(t, scheme, currentDate)]),
+    getSourceLine(t, scheme),
   ];
 }
 
@@ -40,10 +40,7 @@ export function buildMatchesShareText(
 ): string {
   const matches = [...open, ...ended];
   const estimatedMatches = matches.filter(hasEstimate);
-  const { totals, omissions } = describeTotals(
-    t,
-    estimatedMatches.map((match) => ({ ...match, schemeName: getSchemeName(t, match.scheme) })),
-  );
+  const { totals, omissions } = describeTotals(t, createBenefitItems(t, estimatedMatches));
   const totalLines = totals.map(({ label, amount }) => `${label}: ${amount}`);
   const pendingNames = matches
     .filter((match) => !hasEstimate(match))
@@ -55,17 +52,17 @@ export function buildMatchesShareText(
       t('result.shareState', { state: getStateText(t, stateCode) }),
     ],
     ...estimatedMatches.map((match) => describeMatch(t, match, currentDate)),
-    [...listLines(t('result.total'), totalLines), ...omissions],
-    listLines(t('finder.pendingHeading'), pendingNames),
-    listLines(
+    [...formatBulletList(t('result.total'), totalLines), ...omissions],
+    formatBulletList(t('finder.pendingHeading'), pendingNames),
+    formatBulletList(
       t('result.eligibility.unlikely'),
       unlikely.map((match) => describeUnlikelyMatch(t, match)),
     ),
-    listLines(
+    formatBulletList(
       t('schemes.unavailable'),
       unavailableSchemes.map((scheme) => getSchemeName(t, scheme)),
     ),
-    isUpdateAvailable ? [`⚠️ ${t('result.rulesChanged')}`] : [],
+    formatNoticeLines([isUpdateAvailable && t('result.rulesChanged')]),
     [t('common.unofficialEstimate')],
   ]);
 }

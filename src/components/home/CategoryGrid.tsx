@@ -16,7 +16,7 @@ export default function CategoryGrid() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isNarrow = useIsNarrowLayout();
-  const isTight = useIsNarrowLayout(MIN_WIDTH_FOR_BODY_TYPE) && !isNarrow;
+  const isCompact = useIsNarrowLayout(MIN_WIDTH_FOR_BODY_TYPE) && !isNarrow;
   return (
     <View style={styles.grid}>
       {CATEGORIES.map((category) => {
@@ -35,7 +35,7 @@ export default function CategoryGrid() {
             ]}
           >
             <Illustration name={category} size={54} />
-            <AppText variant={isTight ? 'captionBold' : 'bodyBold'}>{name}</AppText>
+            <AppText variant={isCompact ? 'captionBold' : 'bodyBold'}>{name}</AppText>
             <AppText variant="caption" color="textSecondary">
               {countText}
             </AppText>

@@ -19,10 +19,10 @@ function BackButton() {
   return <IconButton icon="arrow-back" label={t('common.back')} onPress={navigation.goBack} />;
 }
 
-export default function Header({ leading = <BackButton />, children }: HeaderProps) {
+export default function Header({ leading, children }: HeaderProps) {
   return (
     <View style={styles.header}>
-      {leading}
+      {leading ?? <BackButton />}
       <View style={styles.actions}>{children}</View>
     </View>
   );

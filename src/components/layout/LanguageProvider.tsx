@@ -1,8 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
-import { changeLanguage, createI18n } from '../../i18n';
-import { resolveLanguageCode } from '../../i18n/languages';
+import { changeLanguage, createI18n, resolveLanguageCode } from '../../i18n';
 import { useServices } from '../../services/ServicesContext';
 import { usePreferences } from '../../store';
 

@@ -18,17 +18,17 @@ interface PageTitleProps {
 }
 
 export default function PageTitle({ title, subtitle, leading, trailing }: PageTitleProps) {
-  const hasRoomForPicture = !useIsNarrowLayout(MIN_WIDTH_FOR_PICTURE);
+  const isPictureVisible = !useIsNarrowLayout(MIN_WIDTH_FOR_PICTURE);
   return (
     <View style={styles.row}>
-      {hasRoomForPicture && leading}
+      {isPictureVisible && leading}
       <View style={styles.text}>
         <AppText variant={leading ? 'subtitle' : 'title'} role="heading" aria-level={1}>
           {title}
         </AppText>
         {subtitle ? <AppText variant="captionBold">{subtitle}</AppText> : null}
       </View>
-      {hasRoomForPicture && trailing}
+      {isPictureVisible && trailing}
     </View>
   );
 }

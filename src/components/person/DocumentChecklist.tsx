@@ -7,8 +7,9 @@ import SectionHeading from '../layout/SectionHeading';
 import AppText from '../ui/AppText';
 import Badge from '../ui/Badge';
 import Card from '../ui/Card';
+import CheckboxIcon from '../ui/CheckboxIcon';
 import DividedList from '../ui/DividedList';
-import Icon from '../ui/Icon';
+import { listRowStyle } from '../ui/ListRow';
 import { showToast } from '../ui/ToastHost';
 import type { ChecklistDocument } from './summarizePerson';
 
@@ -48,13 +49,9 @@ export default function DocumentChecklist({ personKey, documents }: DocumentChec
               role="checkbox"
               aria-checked={document.isTicked}
               onPress={() => toggleDocument(document)}
-              style={({ pressed }) => [styles.row, pressed && pressedStyles.flat]}
+              style={({ pressed }) => [listRowStyle, pressed && pressedStyles.flat]}
             >
-              <Icon
-                name={document.isTicked ? 'checkbox' : 'square-outline'}
-                size={28}
-                color={document.isTicked ? 'primary' : 'text'}
-              />
+              <CheckboxIcon isChecked={document.isTicked} />
               <View style={styles.text}>
                 <AppText variant="bodyBold">{document.text}</AppText>
                 {hasSeveralSchemes && (
@@ -73,12 +70,5 @@ export default function DocumentChecklist({ personKey, documents }: DocumentChec
 
 const styles = StyleSheet.create({
   progress: { paddingTop: spacing.md, paddingBottom: spacing.xs },
-  row: {
-    minHeight: 56,
-    paddingVertical: spacing.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-  },
   text: { flex: 1 },
 });

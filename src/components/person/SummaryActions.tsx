@@ -8,7 +8,8 @@ import ButtonRow from '../ui/ButtonRow';
 import { showToast } from '../ui/ToastHost';
 import { useCurrentDate } from '../useCurrentDate';
 import { buildPrintHtml } from './buildPrintHtml';
-import { buildPersonShareText, createPersonReport } from './personReport';
+import { createPersonReport } from './personReport';
+import { buildPersonShareText } from './personShareText';
 import type { PersonSummary } from './summarizePerson';
 
 /** Print and Share, for the footer of a person's summary. */

@@ -34,19 +34,21 @@ function partitionByScheme(estimates: readonly SavedEstimate[]) {
   }
   return {
     currentEstimates: [...newestBySchemeId.values()],
-    earlierEstimates: estimates.filter((saved) => newestBySchemeId.get(saved.schemeId) !== saved),
+    earlierEstimates: estimates.filter(
+      (savedEstimate) => newestBySchemeId.get(savedEstimate.schemeId) !== savedEstimate,
+    ),
   };
 }
 
-function createBenefitItem(t: TFunction, saved: SavedEstimate, currentDate: string) {
-  const scheme = findScheme(saved.schemeId);
+function createBenefitItem(t: TFunction, savedEstimate: SavedEstimate, currentDate: string) {
+  const scheme = findScheme(savedEstimate.schemeId);
   const hasEndedSinceSaving = scheme !== undefined && hasPeriodEnded(scheme, currentDate);
   return {
-    scheme: scheme ?? { id: saved.schemeId, incompatibleSchemeIds: [] },
-    schemeName: getSnapshotSchemeName(t, saved),
+    scheme: scheme ?? { id: savedEstimate.schemeId, incompatibleSchemeIds: [] },
+    schemeName: getSnapshotSchemeName(t, savedEstimate),
     estimate: {
-      ...saved.result,
-      hasPeriodEnded: saved.result.hasPeriodEnded || hasEndedSinceSaving,
+      ...savedEstimate.result,
+      hasPeriodEnded: savedEstimate.result.hasPeriodEnded || hasEndedSinceSaving,
     },
   };
 }
@@ -83,7 +85,9 @@ export function summarizePerson(
     label,
     currentEstimates,
     earlierEstimates,
-    benefitItems: currentEstimates.map((saved) => createBenefitItem(t, saved, currentDate)),
+    benefitItems: currentEstimates.map((savedEstimate) =>
+      createBenefitItem(t, savedEstimate, currentDate),
+    ),
     documents: mergeDocuments(t, currentEstimates, tickedIds),
   };
 }

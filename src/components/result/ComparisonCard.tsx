@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import type { EstimateResult } from '../../engine';
+import { formatAmountWithPeriod } from '../../i18n';
 import AppText from '../ui/AppText';
 import Notice from '../ui/Notice';
 import ValueRow from '../ui/ValueRow';
-import { formatAmountWithPeriod } from './resultText';
 
 interface ComparisonCardProps {
   savedResult: EstimateResult;

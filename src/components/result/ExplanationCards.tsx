@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { EstimateResult } from '../../engine';
+import { formatAmountWithPeriod } from '../../i18n';
 import { formatRupees } from '../../text/numbers';
 import { spacing } from '../../theme';
 import AppText from '../ui/AppText';
@@ -12,7 +13,6 @@ import Divider from '../ui/Divider';
 import IconListCard from '../ui/IconListCard';
 import IconText from '../ui/IconText';
 import ValueRow from '../ui/ValueRow';
-import { formatAmountWithPeriod } from './resultText';
 
 interface ResultProps {
   result: EstimateResult;

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getSkippedInputDefs, type EstimateRequest } from '../../engine';
-import { getSchemeText } from '../../i18n';
+import { getInputLabel } from '../../i18n';
 import StatePickerSheet from '../state/StatePickerSheet';
 import Button from '../ui/Button';
 import Notice from '../ui/Notice';
@@ -50,7 +50,7 @@ export default function LowConfidenceNotice({
   }
 
   if (!skippedInput) return null;
-  const question = getSchemeText(t, scheme, `inputs.${skippedInput.key}.label`);
+  const question = getInputLabel(t, scheme, skippedInput.key);
   return (
     <Notice {...noticeProps} body={t('result.raiseWithAnswer', { question })}>
       <Button

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { findRelatedSchemes, getRelatedSchemeInputs, type EstimateRequest } from '../../engine';
-import { getSchemeText } from '../../i18n';
+import { getSchemeName, getSchemeText } from '../../i18n';
 import type { StackParamList } from '../../navigation/types';
 import type { Scheme } from '../../rules';
 import { isSchemeAvailable, useRulesFlags } from '../../store';
@@ -42,7 +42,7 @@ export default function RelatedSchemesCard({ request }: { request: EstimateReque
           <ListRow
             key={scheme.id}
             leading={<CategoryThumbnail category={scheme.category} />}
-            title={getSchemeText(t, scheme, 'name')}
+            title={getSchemeName(t, scheme)}
             caption={getSchemeText(t, scheme, 'headline')}
             onPress={() => openCalculator(scheme)}
           />

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { buildWhatIfSeries, type EstimateRequest, type Inputs } from '../../engine';
-import { formatInputValue, getSchemeText } from '../../i18n';
+import { formatInputValue, getInputLabel } from '../../i18n';
 import { formatRupees } from '../../text/numbers';
 import { spacing } from '../../theme';
 import AppText from '../ui/AppText';
@@ -30,7 +30,7 @@ export default function WhatIfCard({ request, onTryInputs }: WhatIfCardProps) {
   const input = scheme.inputs.find(({ key }) => key === series?.inputKey);
   if (!series || !input) return null;
 
-  const question = getSchemeText(t, scheme, `inputs.${input.key}.label`);
+  const question = getInputLabel(t, scheme, input.key);
   const maxAmountInr = Math.max(...series.points.map(({ amountInr }) => amountInr));
   const bars = series.points.map(({ value, amountInr, isCurrent }) => ({
     valueText: formatInputValue(t, scheme, input, value),

@@ -1,8 +1,9 @@
 import type { TFunction } from 'i18next';
 
-import type { AdditionalBenefit, EstimateRequest, EstimateResult } from '../../engine';
+import type { EstimateRequest, EstimateResult } from '../../engine';
 import { formatInputValue, formatSpokenRupees, getStateName } from '../../i18n';
-import { formatRupees } from '../../text/numbers';
+import type { SavedEstimate } from '../../store';
+import { getLocalDate } from '../../text/dates';
 
 /** The words before the amount. */
 export function getAmountCaption(
@@ -11,17 +12,6 @@ export function getAmountCaption(
 ): string {
   if (result.amountInr === 0) return t('result.estimatedBenefit');
   return result.isUpperBound ? t('result.couldGetUpTo') : t('result.couldGetAbout');
-}
-
-/** The amount with its period, such as "₹6,000 per year". */
-export function formatAmountWithPeriod(
-  t: TFunction,
-  { amountInr = 0, amountPeriod }: Pick<AdditionalBenefit<string>, 'amountInr' | 'amountPeriod'>,
-): string {
-  const amount = formatRupees(amountInr);
-  return amountInr === 0 || !amountPeriod
-    ? amount
-    : `${amount} ${t(`common.period.${amountPeriod}`)}`;
 }
 
 export function getStateText(t: TFunction, stateCode: string | null): string {
@@ -53,4 +43,8 @@ export function buildSpokenText(t: TFunction, schemeName: string, result: Estima
     ...result.warnings.slice(0, 1),
   ];
   return sentences.map((sentence) => sentence.replace(/[.।]$/, '')).join('. ');
+}
+
+export function getSavedOnText(t: TFunction, { updatedAt }: SavedEstimate): string {
+  return t('result.savedOn', { date: getLocalDate(new Date(updatedAt)) });
 }

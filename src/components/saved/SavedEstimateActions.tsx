@@ -23,7 +23,7 @@ export default function SavedEstimateActions({
   const deleteEstimate = useDeleteEstimate();
   const [isRenaming, setIsRenaming] = useState(false);
 
-  const deleteAndLeave = async () => {
+  const handleDelete = async () => {
     if (await deleteEstimate(id)) onDeleted();
   };
 
@@ -40,7 +40,7 @@ export default function SavedEstimateActions({
         trailingIcon={null}
         color="error"
         title={t('result.deleteEstimate')}
-        onPress={deleteAndLeave}
+        onPress={handleDelete}
       />
       {isRenaming && (
         <LabelSheet

@@ -12,6 +12,8 @@ import { useDeleteEstimate } from './useDeleteEstimate';
 
 /** In dp. A shorter swipe springs back. */
 const DELETE_THRESHOLD = 140;
+/** The delete action's text must fit the height of the row. */
+const MAX_FONT_SCALE = 1.3;
 const BORDER_WIDTH = outlines.regular.borderWidth;
 
 interface SwipeableEstimateRowProps {
@@ -27,7 +29,7 @@ function SwipeableEstimateRow({ savedEstimate, isLabelHidden }: SwipeableEstimat
   const swipeableRef = useRef<SwipeableMethods>(null);
   const deleteEstimate = useDeleteEstimate();
 
-  const deleteOrClose = async () => {
+  const deleteRow = async () => {
     if (!(await deleteEstimate(savedEstimate.id))) swipeableRef.current?.close();
   };
 
@@ -35,7 +37,7 @@ function SwipeableEstimateRow({ savedEstimate, isLabelHidden }: SwipeableEstimat
     <View aria-hidden style={styles.action}>
       <View style={styles.actionContent}>
         <Icon name="trash-outline" size={24} color="surfaceRaised" />
-        <AppText variant="captionBold" color="surfaceRaised" maxScale={1.3}>
+        <AppText variant="captionBold" color="surfaceRaised" maxScale={MAX_FONT_SCALE}>
           {t('saved.delete')}
         </AppText>
       </View>
@@ -50,7 +52,7 @@ function SwipeableEstimateRow({ savedEstimate, isLabelHidden }: SwipeableEstimat
       // The row must never claim a drag to the right, which is the back gesture on iOS.
       dragOffsetFromLeftEdge={windowWidth}
       renderRightActions={renderDeleteAction}
-      onSwipeableWillOpen={deleteOrClose}
+      onSwipeableWillOpen={deleteRow}
       containerStyle={styles.container}
       childrenContainerStyle={styles.card}
     >
@@ -59,7 +61,7 @@ function SwipeableEstimateRow({ savedEstimate, isLabelHidden }: SwipeableEstimat
         isLabelHidden={isLabelHidden}
         accessibilityActions={[{ name: 'delete', label: t('saved.delete') }]}
         onAccessibilityAction={({ nativeEvent }) => {
-          if (nativeEvent.actionName === 'delete') void deleteOrClose();
+          if (nativeEvent.actionName === 'delete') void deleteRow();
         }}
       />
     </Swipeable>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { getSchemeText } from '../../i18n';
+import { getSchemeName, getSchemeText } from '../../i18n';
 import type { Scheme } from '../../rules';
 import { useIsSchemeAvailable } from '../../store';
 import { pressedStyles, spacing } from '../../theme';
@@ -25,7 +25,7 @@ export default function SchemeCard({ scheme }: { scheme: Scheme }) {
     >
       <View style={styles.titleRow}>
         <View style={styles.names}>
-          <AppText variant="heading">{getSchemeText(t, scheme, 'name')}</AppText>
+          <AppText variant="heading">{getSchemeName(t, scheme)}</AppText>
           <AppText variant="caption" color="textSecondary">
             {getSchemeText(t, scheme, 'officialName')}
           </AppText>

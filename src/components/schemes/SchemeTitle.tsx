@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getSchemeText } from '../../i18n';
+import { getSchemeName, getSchemeText } from '../../i18n';
 import type { Scheme } from '../../rules';
 import PageTitle from '../layout/PageTitle';
 import CategoryThumbnail from './CategoryThumbnail';
@@ -11,7 +11,7 @@ export default function SchemeTitle({ scheme }: { scheme: Scheme }) {
   return (
     <PageTitle
       leading={<CategoryThumbnail category={scheme.category} />}
-      title={getSchemeText(t, scheme, 'name')}
+      title={getSchemeName(t, scheme)}
       subtitle={getSchemeText(t, scheme, 'officialName')}
     />
   );

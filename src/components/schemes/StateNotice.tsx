@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { getNotOfferedReason, getStateNotes, getStateTopUp } from '../../engine';
-import { translateMessage } from '../../i18n';
+import { formatAmountWithPeriod, translateMessage } from '../../i18n';
 import type { Scheme, State } from '../../rules';
-import { formatAmountWithPeriod } from '../result/resultText';
 import AppText from '../ui/AppText';
 import Notice from '../ui/Notice';
 import { useCurrentDate } from '../useCurrentDate';

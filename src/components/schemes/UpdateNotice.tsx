@@ -6,7 +6,8 @@ import Notice from '../ui/Notice';
 /** Shown while the remote rules are newer than the bundled pack. */
 export default function UpdateNotice() {
   const { t } = useTranslation();
-  if (!useIsUpdateAvailable()) return null;
+  const isUpdateAvailable = useIsUpdateAvailable();
+  if (!isUpdateAvailable) return null;
   return (
     <Notice
       tone="info"

@@ -23,7 +23,7 @@ export default function DeleteAllSheet({ recordCount, onClose }: DeleteAllSheetP
   // Keeps the question unchanged while the records disappear.
   const [count] = useState(recordCount);
 
-  const deleteAll = async () => {
+  const deleteRecords = async () => {
     setStatus('deleting');
     if ((await deleteAllEstimates()) !== 'written') {
       setStatus('failed');
@@ -43,7 +43,7 @@ export default function DeleteAllSheet({ recordCount, onClose }: DeleteAllSheetP
         icon="trash-outline"
         title={t('settings.deleteAllConfirm')}
         disabled={status === 'deleting'}
-        onPress={deleteAll}
+        onPress={deleteRecords}
       />
       <Button variant="secondary" title={t('common.cancel')} onPress={onClose} />
     </Sheet>

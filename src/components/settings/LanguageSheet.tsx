@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { LANGUAGES } from '../../i18n/languages';
+import { LANGUAGES } from '../../i18n';
 import { usePreferences } from '../../store';
 import PickerSheet from '../ui/PickerSheet';
 
@@ -8,12 +8,6 @@ const LANGUAGE_OPTIONS = LANGUAGES.map(({ code, nativeName }) => ({
   value: code,
   label: nativeName,
 }));
-
-/** The current language's name in its own script. */
-export function useLanguageName(): string {
-  const { i18n } = useTranslation();
-  return LANGUAGES.find(({ code }) => code === i18n.language)?.nativeName ?? i18n.language;
-}
 
 export default function LanguageSheet({ onClose }: { onClose: () => void }) {
   const { t, i18n } = useTranslation();

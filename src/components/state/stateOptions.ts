@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { getStateName, matchesState } from '../../i18n';
 import { findState, STATES } from '../../rules';
-import type { Option } from '../ui/SegmentedControl';
+import type { Option } from '../ui/option';
 
 /** Returns every State and UT, ordered by its name in the current language. */
 export function getStateOptions(t: TFunction): Option<string>[] {

@@ -40,7 +40,7 @@ export default function Button({
   style,
 }: ButtonProps) {
   const { fill, content, hasShadow } = VARIANTS[disabled ? 'disabled' : variant];
-  const hasRoomForIcons = !useIsNarrowLayout();
+  const areIconsVisible = !useIsNarrowLayout();
   return (
     <Pressable
       role="button"
@@ -57,11 +57,11 @@ export default function Button({
         style,
       ]}
     >
-      {icon && hasRoomForIcons && <Icon name={icon} color={content} />}
+      {icon && areIconsVisible && <Icon name={icon} color={content} />}
       <AppText variant="label" color={content} style={styles.title}>
         {title}
       </AppText>
-      {trailingIcon && hasRoomForIcons && <Icon name={trailingIcon} color={content} />}
+      {trailingIcon && areIconsVisible && <Icon name={trailingIcon} color={content} />}
     </Pressable>
   );
 }

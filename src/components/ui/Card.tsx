@@ -32,15 +32,13 @@ export default function Card({
 }
 
 /** For a pressable that looks like a plain card. */
-export const { cardStyle } = StyleSheet.create({
-  cardStyle: {
-    ...outlines.regular,
-    borderRadius: radii.card,
-    backgroundColor: colors.surface,
-    padding: spacing.lg,
-    gap: spacing.sm,
-  },
-});
+export const cardStyle = {
+  ...outlines.regular,
+  borderRadius: radii.card,
+  backgroundColor: colors.surface,
+  padding: spacing.lg,
+  gap: spacing.sm,
+} as const;
 
 const variantStyles = StyleSheet.create({
   plain: {},

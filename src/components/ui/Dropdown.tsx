@@ -5,8 +5,8 @@ import { Pressable, StyleSheet } from 'react-native';
 import { pressedStyles, spacing } from '../../theme';
 import AppText from './AppText';
 import Icon from './Icon';
+import type { Option } from './option';
 import PickerSheet from './PickerSheet';
-import type { Option } from './SegmentedControl';
 import { fieldStyle } from './TextField';
 
 interface DropdownProps<Value> {

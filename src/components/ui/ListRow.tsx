@@ -58,7 +58,7 @@ export default function ListRow({
   );
   if (!onPress) {
     return (
-      <View accessible style={styles.row}>
+      <View accessible style={listRowStyle}>
         {content}
       </View>
     );
@@ -69,21 +69,23 @@ export default function ListRow({
       aria-label={leading ? undefined : [title, value, caption].filter(Boolean).join(', ')}
       aria-expanded={isExpanded}
       onPress={onPress}
-      style={({ pressed }) => [styles.row, pressed && pressedStyles.flat]}
+      style={({ pressed }) => [listRowStyle, pressed && pressedStyles.flat]}
     >
       {content}
     </Pressable>
   );
 }
 
+/** The layout of any row of a `list` card. */
+export const listRowStyle = {
+  minHeight: 56,
+  paddingVertical: spacing.sm,
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: spacing.md,
+} as const;
+
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 56,
-    paddingVertical: spacing.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-  },
   text: { flex: 1 },
   titleLine: {
     flexDirection: 'row',

@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { colors, pressedStyles, radii, spacing } from '../../theme';
 import AppText from './AppText';
 import Icon from './Icon';
-import type { Option } from './SegmentedControl';
+import type { Option } from './option';
 
 interface OptionListProps<Value> {
   /** The accessible name of the group. */

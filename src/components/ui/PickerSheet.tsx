@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { normalizeSearchText } from '../../text/searchText';
 import AppText from './AppText';
+import type { Option } from './option';
 import OptionList from './OptionList';
 import SearchField from './SearchField';
-import type { Option } from './SegmentedControl';
 import Sheet from './Sheet';
 
 /** A shorter list fits on one screen and needs no search field. */

@@ -3,11 +3,9 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { colors, MIN_TOUCH_SIZE, outlines, pressedStyles, radii, spacing } from '../../theme';
 import AppText from './AppText';
 import Icon from './Icon';
+import type { Option } from './option';
 
-export interface Option<Value> {
-  value: Value;
-  label: string;
-}
+const ICON_SIZE = 16;
 
 interface SegmentedControlProps<Value> {
   /** The question. A screen reader reads it with each option. */
@@ -64,8 +62,6 @@ export default function SegmentedControl<Value>({
     </View>
   );
 }
-
-const ICON_SIZE = 16;
 
 const styles = StyleSheet.create({
   group: {

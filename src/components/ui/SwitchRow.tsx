@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { colors, outlines, pressedStyles, radii, spacing } from '../../theme';
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
+import { listRowStyle } from './ListRow';
 import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 interface SwitchRowProps {
@@ -25,7 +26,7 @@ export default function SwitchRow({ title, description, icon, isOn, onChange }: 
         aria-checked={isOn}
         onPress={() => onChange(!isOn)}
         style={({ pressed }) => [
-          styles.row,
+          listRowStyle,
           isNarrow && styles.stack,
           pressed && pressedStyles.flat,
         ]}
@@ -47,13 +48,6 @@ export default function SwitchRow({ title, description, icon, isOn, onChange }: 
 
 const styles = StyleSheet.create({
   container: { paddingBottom: spacing.md },
-  row: {
-    minHeight: 56,
-    paddingVertical: spacing.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-  },
   stack: { flexDirection: 'column', alignItems: 'flex-start' },
   title: { flex: 1 },
   track: {

@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-import { DEFAULT_LANGUAGE, LANGUAGES } from '../../i18n/languages';
+import { DEFAULT_LANGUAGE, LANGUAGES } from '../../i18n';
 import { INDIC_LINE_HEIGHT_RATIO, textVariants, type TextVariant } from '../../theme/typography';
 
 /** Arabic to Sinhala, Ol Chiki and Meetei Mayek: the non-Latin scripts of India's languages. */

@@ -10,7 +10,7 @@ import PageTitle from '../../components/layout/PageTitle';
 import Screen from '../../components/layout/Screen';
 import StateChip from '../../components/state/StateChip';
 import { getDefaultInputs } from '../../engine';
-import { getSchemeText } from '../../i18n';
+import { getSchemeName, getSchemeText } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { getScheme } from '../../rules';
 import { useServices } from '../../services/ServicesContext';
@@ -24,13 +24,14 @@ export default function CalculatorScreen({ navigation, route }: ScreenProps<'Cal
   const { preferences } = useStores();
   const { schemeId, prefill, revealedInputKey, previousEstimateId } = route.params;
   const scheme = getScheme(schemeId);
+  const isAvailable = useIsSchemeAvailable(scheme);
 
   // A prefilled form takes no defaults: an answer that it lacks was "Not sure" or is a new question.
   const [form] = useState(() => {
     const { stateCode, bighasPerAcre } = preferences.getState();
     const initial = prefill ?? { inputs: getDefaultInputs(scheme), stateCode };
-    const land = { stateCode: initial.stateCode, bighasPerAcre };
-    return createCalculatorForm(scheme.inputs, initial.inputs, land);
+    const landContext = { stateCode: initial.stateCode, bighasPerAcre };
+    return createCalculatorForm(scheme.inputs, initial.inputs, landContext);
   });
   const stateCode = useStore(form, (state) => state.stateCode);
 
@@ -43,7 +44,7 @@ export default function CalculatorScreen({ navigation, route }: ScreenProps<'Cal
     if (revealedInputKey) revealField(revealedInputKey);
   }, [form, prefill, revealedInputKey]);
 
-  if (!useIsSchemeAvailable(scheme)) return <UnavailableScreen scheme={scheme} />;
+  if (!isAvailable) return <UnavailableScreen scheme={scheme} />;
 
   const showResult = () => {
     Keyboard.dismiss();
@@ -66,7 +67,7 @@ export default function CalculatorScreen({ navigation, route }: ScreenProps<'Cal
       footer={<SubmitFooter form={form} title={t('calculator.estimate')} onSubmit={showResult} />}
     >
       <PageTitle
-        title={getSchemeText(t, scheme, 'name')}
+        title={getSchemeName(t, scheme)}
         subtitle={getSchemeText(t, scheme, 'officialName')}
       />
       <FieldList form={form} scheme={scheme} />

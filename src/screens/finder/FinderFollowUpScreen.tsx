@@ -2,14 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import SubmitFooter from '../../components/calculator/SubmitFooter';
-import { getSchemeName } from '../../components/finder/finderText';
 import QuestionList from '../../components/finder/QuestionList';
 import Header from '../../components/layout/Header';
 import PageTitle from '../../components/layout/PageTitle';
 import Screen from '../../components/layout/Screen';
 import PeriodBadge from '../../components/schemes/PeriodBadge';
 import { getFollowUpQuestions } from '../../engine/finder';
-import { getSchemeText } from '../../i18n';
+import { getSchemeName, getSchemeText } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { getScheme } from '../../rules';
 import { useIsSchemeAvailable } from '../../store';
@@ -20,11 +19,12 @@ import UnavailableScreen from '../schemes/UnavailableScreen';
 export default function FinderFollowUpScreen({ navigation, route }: ScreenProps<'FinderFollowUp'>) {
   const { t } = useTranslation();
   const scheme = getScheme(route.params.schemeId);
+  const isAvailable = useIsSchemeAvailable(scheme);
   const form = useFinder((state) => state.form);
   const plan = usePlannedQuestions();
   const questions = getFollowUpQuestions(plan, scheme, route.params.pendingKeys);
 
-  if (!useIsSchemeAvailable(scheme)) return <UnavailableScreen scheme={scheme} />;
+  if (!isAvailable) return <UnavailableScreen scheme={scheme} />;
 
   const showMatches = () => {
     Keyboard.dismiss();

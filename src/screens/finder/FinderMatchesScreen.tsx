@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import DeferredAnswersCard from '../../components/finder/DeferredAnswersCard';
-import { getSchemeName } from '../../components/finder/finderText';
+import { createBenefitItems } from '../../components/finder/finderText';
 import { buildMatchesShareText } from '../../components/finder/matchesShareText';
 import MatchList from '../../components/finder/MatchList';
 import UnlikelyCard from '../../components/finder/UnlikelyCard';
@@ -25,7 +25,7 @@ import Notice from '../../components/ui/Notice';
 import { useAnnouncement } from '../../components/ui/useAnnouncement';
 import { useCurrentDate } from '../../components/useCurrentDate';
 import { findMatches, hasEstimate, type Match } from '../../engine/finder';
-import { createEstimateSnapshot } from '../../i18n';
+import { createEstimateSnapshot, getSchemeName } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import type { Scheme } from '../../rules';
 import { useIsUpdateAvailable } from '../../store';
@@ -64,7 +64,7 @@ export default function FinderMatchesScreen({ navigation }: ScreenProps<'FinderM
   const openResult = (scheme: Scheme) =>
     navigation.navigate('Result', { schemeId: scheme.id, inputs, stateCode });
   const editAnswers = () => navigation.popTo('Finder');
-  const startAgain = () => {
+  const restartFinder = () => {
     editAnswers();
     restartSession();
   };
@@ -99,12 +99,7 @@ export default function FinderMatchesScreen({ navigation }: ScreenProps<'FinderM
           <Button title={t('schemes.browseAll')} onPress={() => navigation.popTo('Home')} />
         </EmptyState>
       )}
-      <TotalsCard
-        items={estimatedMatches.map((match) => ({
-          ...match,
-          schemeName: getSchemeName(t, match.scheme),
-        }))}
-      />
+      <TotalsCard items={createBenefitItems(t, estimatedMatches)} />
       <MatchList matches={open.filter(hasEstimate)} onOpenResult={openResult} />
       {snapshots.length > 0 && pendingMatches.length > 0 && (
         <SectionHeading title={t('finder.pendingHeading')} />
@@ -130,7 +125,7 @@ export default function FinderMatchesScreen({ navigation }: ScreenProps<'FinderM
         variant="secondary"
         icon="refresh"
         title={t('finder.startAgain')}
-        onPress={startAgain}
+        onPress={restartFinder}
       />
       <Footnote text={t('common.unofficialEstimate')} />
     </Screen>

@@ -34,7 +34,7 @@ export default function FinderTopicScreen({ route }: ScreenProps<'FinderTopic'>)
   );
 
   /** Gives each unanswered question a No, or "Not sure" for null. */
-  const answerRestAndContinue = (answer: false | null) => {
+  const submitWithDefaultAnswer = (answer: false | null) => {
     const { errors, setDraft } = form.getState();
     inputKeys.filter((key) => errors[key]).forEach((key) => setDraft(key, answer));
     openNextStep();
@@ -44,7 +44,7 @@ export default function FinderTopicScreen({ route }: ScreenProps<'FinderTopic'>)
     <Screen
       header={
         <StepHeader stepNumber={stepNumber} fraction={fraction}>
-          <Chip title={t('finder.skip')} onPress={() => answerRestAndContinue(null)} />
+          <Chip title={t('finder.skip')} onPress={() => submitWithDefaultAnswer(null)} />
         </StepHeader>
       }
       footer={
@@ -69,7 +69,7 @@ export default function FinderTopicScreen({ route }: ScreenProps<'FinderTopic'>)
           variant="secondary"
           title={t('finder.noneOfThese')}
           trailingIcon="arrow-forward"
-          onPress={() => answerRestAndContinue(false)}
+          onPress={() => submitWithDefaultAnswer(false)}
         />
       )}
     </Screen>

@@ -14,7 +14,9 @@ export function useFinderStep(topic: QuestionTopic | null) {
   const plan = usePlannedQuestions();
   const plannedTopics = getPlannedTopics(plan);
   const topicIndex = topic ? QUESTION_TOPICS.indexOf(topic) : -1;
-  const laterTopics = plannedTopics.filter((other) => QUESTION_TOPICS.indexOf(other) > topicIndex);
+  const laterTopics = plannedTopics.filter(
+    (plannedTopic) => QUESTION_TOPICS.indexOf(plannedTopic) > topicIndex,
+  );
   const stepNumber = 1 + plannedTopics.length - laterTopics.length;
   const [nextTopic] = laterTopics;
 

@@ -21,9 +21,7 @@ export default function ChooseStateScreen() {
   const updatePreferences = usePreferences((state) => state.updatePreferences);
   const [query, setQuery] = useState('');
   const [selectedCode, setSelectedCode] = useState<string | null>(null);
-  const options = getStateOptions(t).filter(
-    (option) => query.trim() === '' || matchesStateOption(option, query),
-  );
+  const options = getStateOptions(t).filter((option) => matchesStateOption(option, query));
 
   const finishOnboarding = async (stateCode: string | null) => {
     updatePreferences({ stateCode, disclaimerAcceptedAt: new Date().toISOString() });

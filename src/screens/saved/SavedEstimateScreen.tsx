@@ -8,7 +8,7 @@ import AmountCard from '../../components/result/AmountCard';
 import AnswersCard from '../../components/result/AnswersCard';
 import ExplanationCards from '../../components/result/ExplanationCards';
 import ReadAloudButton from '../../components/result/ReadAloudButton';
-import { buildSpokenText, getStateText } from '../../components/result/resultText';
+import { buildSpokenText, getSavedOnText, getStateText } from '../../components/result/resultText';
 import ShareButton from '../../components/result/ShareButton';
 import { buildShareText } from '../../components/result/shareText';
 import SavedEstimateActions from '../../components/saved/SavedEstimateActions';
@@ -30,7 +30,6 @@ import {
   useSavedEstimates,
   type SavedEstimate,
 } from '../../store';
-import { getLocalDate } from '../../text/dates';
 
 interface SavedResultProps extends Pick<ScreenProps<'SavedEstimate'>, 'navigation'> {
   savedEstimate: SavedEstimate;
@@ -39,7 +38,7 @@ interface SavedResultProps extends Pick<ScreenProps<'SavedEstimate'>, 'navigatio
 /** The read-only Result. It shows the stored figures and never recomputes them. */
 function SavedResult({ navigation, savedEstimate }: SavedResultProps) {
   const { t } = useTranslation();
-  const { id, schemeId, label, stateCode, rulesVersion, updatedAt } = savedEstimate;
+  const { id, schemeId, label, stateCode, rulesVersion } = savedEstimate;
   const currentDate = useCurrentDate();
   const scheme = findScheme(schemeId);
   const isAvailable = useRulesFlags(
@@ -48,7 +47,7 @@ function SavedResult({ navigation, savedEstimate }: SavedResultProps) {
   const haveRulesChanged = useHaveRulesChanged(rulesVersion);
   const isUpdateAvailable = useIsUpdateAvailable();
   const { schemeName, result, answers } = localizeSnapshot(t, savedEstimate);
-  const savedOn = t('result.savedOn', { date: getLocalDate(new Date(updatedAt)) });
+  const savedOn = getSavedOnText(t, savedEstimate);
 
   const recalculateEstimate = (currentScheme: Scheme) => {
     const inputs = pickVisibleInputs(currentScheme, savedEstimate.inputs);

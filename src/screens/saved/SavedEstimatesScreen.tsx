@@ -27,12 +27,14 @@ export default function SavedEstimatesScreen({ navigation }: ScreenProps<'SavedE
   );
   const [view, setView] = useState<ListView>('newest');
   const [query, setQuery] = useState('');
-  const items = buildListItems(estimates, view, useDeferredValue(query));
+  const deferredQuery = useDeferredValue(query);
+  const items = buildListItems(estimates, view, deferredQuery);
 
   const renderListFooter = () => {
     if (isLoading) return <LoadingCard />;
-    if (items.length > 0)
+    if (items.length > 0) {
       return view === 'newest' ? <Footnote text={t('saved.swipeHint')} /> : null;
+    }
     if (estimates.length > 0) {
       return <EmptyState icon="search" title={t('saved.noMatch')} body={t('saved.noMatchBody')} />;
     }

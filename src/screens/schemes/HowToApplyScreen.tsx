@@ -11,7 +11,7 @@ import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
 import IconListCard from '../../components/ui/IconListCard';
 import { showToast } from '../../components/ui/ToastHost';
-import { getSchemeText, getSchemeTextList } from '../../i18n';
+import { getSchemeName, getSchemeText, getSchemeTextList } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { getScheme } from '../../rules';
 import { useServices } from '../../services/ServicesContext';
@@ -30,7 +30,7 @@ export default function HowToApplyScreen({ route }: ScreenProps<'HowToApply'>) {
 
   return (
     <Screen header={<Header />}>
-      <PageTitle title={t('schemes.howToApply')} subtitle={getSchemeText(t, scheme, 'name')} />
+      <PageTitle title={t('schemes.howToApply')} subtitle={getSchemeName(t, scheme)} />
       <Card variant="featured" title={t('schemes.whereToGo')}>
         <AppText>{getSchemeText(t, scheme, 'whereToApply')}</AppText>
       </Card>

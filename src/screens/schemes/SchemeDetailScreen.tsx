@@ -24,9 +24,10 @@ import UnavailableScreen from './UnavailableScreen';
 export default function SchemeDetailScreen({ navigation, route }: ScreenProps<'SchemeDetail'>) {
   const { t } = useTranslation();
   const scheme = getScheme(route.params.schemeId);
+  const isAvailable = useIsSchemeAvailable(scheme);
   const ownState = useOwnState();
   const currentDate = useCurrentDate();
-  if (!useIsSchemeAvailable(scheme)) return <UnavailableScreen scheme={scheme} />;
+  if (!isAvailable) return <UnavailableScreen scheme={scheme} />;
 
   return (
     <Screen

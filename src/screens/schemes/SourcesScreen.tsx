@@ -10,7 +10,7 @@ import AppText from '../../components/ui/AppText';
 import Badge from '../../components/ui/Badge';
 import Card from '../../components/ui/Card';
 import TextButton from '../../components/ui/TextButton';
-import { getSchemeText } from '../../i18n';
+import { getSchemeName, getSchemeText } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { getScheme, RULES_VERSION, type Reference, type Scheme } from '../../rules';
 
@@ -55,7 +55,7 @@ export default function SourcesScreen({ route }: ScreenProps<'Sources'>) {
   const scheme = getScheme(route.params.schemeId);
   return (
     <Screen header={<Header />}>
-      <PageTitle title={t('schemes.sources')} subtitle={getSchemeText(t, scheme, 'name')} />
+      <PageTitle title={t('schemes.sources')} subtitle={getSchemeName(t, scheme)} />
       {scheme.references.map((reference) => (
         <ReferenceCard key={reference.id} scheme={scheme} reference={reference} />
       ))}

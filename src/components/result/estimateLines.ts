@@ -1,0 +1,41 @@
+// The lines that every shared message and the printout show for an estimate.
+import type { TFunction } from 'i18next';
+
+import type { EstimateResult } from '../../engine';
+import { formatAmountWithPeriod, getSchemeName, getSchemeText } from '../../i18n';
+import type { Scheme } from '../../rules';
+import { getPeriodText } from '../schemes/getPeriodText';
+import { getAmountCaption } from './resultText';
+
+/** Such as "Farmer income support (PM-KISAN)". */
+export function getTitleLine(t: TFunction, scheme: Scheme): string {
+  return `${getSchemeName(t, scheme)} (${getSchemeText(t, scheme, 'shortName')})`;
+}
+
+export function getAmountLine(
+  t: TFunction,
+  result: Pick<EstimateResult, 'amountInr' | 'amountPeriod' | 'isUpperBound'>,
+): string {
+  return `${getAmountCaption(t, result)}: ${formatAmountWithPeriod(t, result)}`;
+}
+
+export function getStatusLine(
+  t: TFunction,
+  { eligibility, confidence }: Pick<EstimateResult, 'eligibility' | 'confidence'>,
+): string {
+  return `${t(`result.eligibility.${eligibility}`)} · ${t(`result.confidence.${confidence}`)}`;
+}
+
+/** Null for a result calculated after the end date, whose first warning is already this notice. */
+export function getPeriodLine(
+  t: TFunction,
+  scheme: Scheme,
+  result: EstimateResult,
+  currentDate: string,
+): string | null {
+  return result.hasPeriodEnded ? null : getPeriodText(t, scheme, currentDate);
+}
+
+export function getSourceLine(t: TFunction, scheme: Scheme): string {
+  return `${t('schemes.officialSource')}: ${scheme.sourceUrl}`;
+}
