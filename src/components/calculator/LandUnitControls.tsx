@@ -22,7 +22,9 @@ function parseBighasPerAcre(text: string): number | null {
 }
 
 interface BighaSizeFieldProps {
+  /** The form that holds the bigha size. */
   form: CalculatorForm;
+  /** Reports the focus of the bigha size field. */
   onFocusChange: (isFocused: boolean) => void;
 }
 
@@ -66,6 +68,7 @@ function BighaSizeField({ form, onFocusChange }: BighaSizeFieldProps) {
 interface LandUnitControlsProps extends FieldProps, BighaSizeFieldProps {
   /** The area as typed, in `landUnit`. */
   text: string;
+  /** The selected unit. */
   landUnit: LandUnit;
 }
 

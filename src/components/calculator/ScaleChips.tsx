@@ -11,6 +11,7 @@ import Chip from '../ui/Chip';
 const MAX_SCALED_VALUE = 100;
 
 interface ScaleChipsProps {
+  /** Its range decides which scales are offered. */
   input: InputDef;
   /** The rupees typed so far. */
   value: number;

@@ -13,10 +13,13 @@ import Icon from '../ui/Icon';
 const MAX_FONT_SCALE = 1.3;
 
 interface SubmitFooterProps {
+  /** The form whose errors disable the button. */
   form: CalculatorForm;
   /** The inputs that must be valid. Defaults to all of the form's. */
   inputKeys?: string[];
+  /** The title of the button. */
   title: string;
+  /** Called only while `inputKeys` have no error. */
   onSubmit: () => void;
 }
 

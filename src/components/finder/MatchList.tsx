@@ -70,7 +70,9 @@ function PendingRow({ scheme, pendingKeys }: PendingMatch) {
 }
 
 interface MatchListProps {
+  /** Nothing is rendered when this is empty. */
   matches: Match[];
+  /** Called for a match with an estimate. A pending match opens its follow-up. */
   onOpenResult: (scheme: Scheme) => void;
 }
 

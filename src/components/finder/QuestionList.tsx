@@ -4,7 +4,9 @@ import ChoiceQuestion from './ChoiceQuestion';
 import NumberQuestion from './NumberQuestion';
 
 interface QuestionListProps {
+  /** Holds the answers of the whole finder session. */
   form: CalculatorForm;
+  /** In display order. */
   questions: Question[];
 }
 

@@ -14,8 +14,11 @@ import { getSituationLabel } from './finderText';
 const MAX_FONT_SCALE = 1.5;
 
 interface SituationOptionProps {
+  /** Gives the label and the thumbnail. */
   situation: Situation;
+  /** Checks the box and highlights the row. */
   isSelected: boolean;
+  /** The caller toggles the selection. */
   onPress: () => void;
 }
 

@@ -39,9 +39,11 @@ function UnlikelyRow({ scheme, estimate, onPress }: EstimatedMatch & { onPress: 
 }
 
 interface UnlikelyCardProps {
+  /** Nothing is rendered when this is empty. */
   matches: EstimatedMatch[];
   /** Whether the reasons show before the user opens or closes the card. */
   isExpandedByDefault: boolean;
+  /** Receives the scheme of the pressed row. */
   onOpenResult: (scheme: Scheme) => void;
 }
 

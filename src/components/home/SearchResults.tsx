@@ -8,7 +8,9 @@ import EmptyState from '../ui/EmptyState';
 import { useAnnouncement } from '../ui/useAnnouncement';
 
 interface SearchResultsProps {
+  /** In any of the app's languages. */
   query: string;
+  /** Called by the button of the empty state. */
   onClearQuery: () => void;
 }
 

@@ -3,6 +3,7 @@ import { Component, type ComponentType, type ReactNode } from 'react';
 interface ErrorBoundaryProps {
   /** Shown after a render error. `onRetry` mounts `children` again. */
   fallback: ComponentType<{ onRetry: () => void }>;
+  /** The tree whose render errors are caught. */
   children: ReactNode;
 }
 

@@ -9,7 +9,9 @@ import { useIsNarrowLayout } from '../ui/useIsNarrowLayout';
 const MIN_WIDTH_FOR_PICTURE = 340;
 
 interface PageTitleProps {
+  /** The screen's level 1 heading. */
   title: string;
+  /** A line under the title. */
   subtitle?: string;
   /** A picture before the title. The title is smaller beside it. */
   leading?: ReactNode;

@@ -13,6 +13,7 @@ interface ScreenProps {
   footer?: ReactNode;
   /** The content is a list that scrolls by itself, with `useScrollContentStyle`. */
   isList?: boolean;
+  /** The content between the header and the footer. */
   children: ReactNode;
 }
 

@@ -5,6 +5,7 @@ import { spacing } from '../../theme';
 import AppText from '../ui/AppText';
 
 interface SectionHeadingProps {
+  /** A level 2 heading. */
   title: string;
   /** A text button at the end of the line. */
   children?: ReactNode;

@@ -15,9 +15,11 @@ import { useAnnouncement } from '../ui/useAnnouncement';
 import { useLinkOpening } from './useLinkOpening';
 
 interface LinkSheetProps {
+  /** The sheet shows its hostname. */
   url: string;
   /** False for a news report or another unofficial source. Defaults to true. */
   isOfficial?: boolean;
+  /** Called on a dismissal, and after the link has opened. */
   onClose: () => void;
 }
 

@@ -14,7 +14,9 @@ import { showToast } from '../ui/ToastHost';
 import type { ChecklistDocument } from './summarizePerson';
 
 interface DocumentChecklistProps {
+  /** The key that the ticks are stored under. */
   personKey: string;
+  /** In display order. */
   documents: ChecklistDocument[];
 }
 

@@ -12,8 +12,11 @@ import PersonAvatar from './PersonAvatar';
 
 /** Only primitives, since each change to the estimates rebuilds every `Person`. */
 interface PersonRowProps {
+  /** The result of `getPersonKey(label)`. */
   personKey: string;
+  /** As typed on the person's newest estimate. */
   label: string;
+  /** Includes earlier estimates of the same scheme. */
   estimateCount: number;
   /** The latest `updatedAt` of the person's estimates. */
   updatedAt: string;

@@ -15,7 +15,9 @@ import PersonAvatar from './PersonAvatar';
 import type { PersonSummary } from './summarizePerson';
 
 interface PersonSummaryListProps {
+  /** The key that the ticks are stored under. */
   personKey: string;
+  /** The result of `summarizePerson`. */
   summary: PersonSummary;
 }
 

@@ -11,7 +11,9 @@ interface RenamePersonSheetProps {
   person: Person;
   /** Everyone who has an estimate, to warn before two people are merged. */
   peopleByKey: ReadonlyMap<string, Person>;
+  /** Receives the new key once the labels are written, before the ticks move. */
   onRenamed: (personKey: string) => void;
+  /** Called on a dismissal, and after a rename. */
   onClose: () => void;
 }
 

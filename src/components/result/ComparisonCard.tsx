@@ -7,7 +7,9 @@ import Notice from '../ui/Notice';
 import ValueRow from '../ui/ValueRow';
 
 interface ComparisonCardProps {
+  /** As stored. */
   savedResult: EstimateResult;
+  /** Under the current rules. */
   newResult: EstimateResult;
 }
 

@@ -7,7 +7,9 @@ import AppText from '../ui/AppText';
 import { useEntranceProgress } from '../ui/useEntranceProgress';
 
 interface CostBarProps {
+  /** Includes the highlighted additional benefits. */
   subsidyInr: number;
+  /** What the applicant pays or borrows. */
   ownCostInr: number;
 }
 

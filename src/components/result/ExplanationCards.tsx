@@ -15,6 +15,7 @@ import IconText from '../ui/IconText';
 import ValueRow from '../ui/ValueRow';
 
 interface ResultProps {
+  /** In the language to show. */
   result: EstimateResult;
 }
 

@@ -8,7 +8,9 @@ import Button from '../ui/Button';
 import Notice from '../ui/Notice';
 
 interface LowConfidenceNoticeProps {
+  /** The request of the result on screen. */
   request: EstimateRequest;
+  /** Receives the State chosen for this estimate only. */
   onChangeState: (stateCode: string | null) => void;
   /** Opens the form at the input with this key. */
   onEditInput: (inputKey: string) => void;

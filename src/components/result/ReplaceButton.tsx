@@ -10,6 +10,7 @@ import { showToast } from '../ui/ToastHost';
 interface ReplaceButtonProps {
   /** The saved estimate to overwrite. */
   estimateId: string;
+  /** The new content of the saved estimate. */
   snapshot: EstimateSnapshot;
   /** Called after the write has finished. */
   onReplaced: () => void;

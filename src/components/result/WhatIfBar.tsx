@@ -10,15 +10,19 @@ import { useEntranceProgress } from '../ui/useEntranceProgress';
 const MAX_COLUMN_HEIGHT = 80;
 
 interface WhatIfBarProps {
+  /** The input value with its unit. */
   valueText: string;
+  /** The amount at that value. */
   amountText: string;
   /** The bar's length, from 0 to 1. */
   fraction: number;
   /** Stands the bar up. Otherwise it lies flat, which leaves room for any label. */
   isUpright: boolean;
+  /** Marks the value of the result on screen. */
   isCurrent: boolean;
   /** Marks the value from which the amount stops growing. */
   isCapStart: boolean;
+  /** The caller recalculates with this bar's value. */
   onPress: () => void;
 }
 

@@ -16,6 +16,7 @@ const MAX_UPRIGHT_LABEL_LENGTH = 7;
 const MIN_UPRIGHT_WIDTH = 360;
 
 interface WhatIfCardProps {
+  /** The request of the result on screen. */
   request: EstimateRequest;
   /** Receives the answers with the tapped value. */
   onTryInputs: (inputs: Inputs) => void;

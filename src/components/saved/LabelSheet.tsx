@@ -19,9 +19,11 @@ import TextField from '../ui/TextField';
 import { getRecentLabels } from './getRecentLabels';
 
 interface LabelSheetProps {
+  /** The heading of the sheet. */
   title: string;
   /** The title of the main button. */
   actionTitle: string;
+  /** Defaults to an empty field. */
   initialLabel?: string;
   /** Refuses a blank label. */
   isLabelRequired?: boolean;
@@ -29,6 +31,7 @@ interface LabelSheetProps {
   getWarning?: (label: string) => string | null;
   /** Writes under `label`. The sheet closes on success, and otherwise shows the failure. */
   onSubmit: (label: string | null) => Promise<WriteOutcome>;
+  /** Called on a dismissal, and after a successful write. */
   onClose: () => void;
 }
 

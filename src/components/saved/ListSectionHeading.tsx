@@ -4,6 +4,7 @@ import SectionHeading from '../layout/SectionHeading';
 import AppText from '../ui/AppText';
 
 interface ListSectionHeadingProps {
+  /** A level 2 heading. */
   title: string;
   /** Says why these estimates are set apart. */
   caption: string;

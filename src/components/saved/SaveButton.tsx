@@ -8,6 +8,7 @@ import { showToast } from '../ui/ToastHost';
 import LabelSheet from './LabelSheet';
 
 interface SaveButtonProps {
+  /** Shown until the snapshots are saved. */
   title: string;
   /** Saved together under one label. */
   snapshots: EstimateSnapshot[];

@@ -9,7 +9,9 @@ import LabelSheet from './LabelSheet';
 import { useDeleteEstimate } from './useDeleteEstimate';
 
 interface SavedEstimateActionsProps {
+  /** The estimate to rename or delete. */
   savedEstimate: SavedEstimate;
+  /** Called after the delete has been written. */
   onDeleted: () => void;
 }
 

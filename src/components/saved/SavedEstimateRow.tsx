@@ -15,6 +15,7 @@ interface SavedEstimateRowProps extends Pick<
   PressableProps,
   'accessibilityActions' | 'onAccessibilityAction'
 > {
+  /** The estimate that a press opens. */
   savedEstimate: SavedEstimate;
   /** Titles the row with the scheme, for a list of one person's estimates. */
   isLabelHidden?: boolean;

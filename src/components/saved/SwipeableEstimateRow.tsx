@@ -17,6 +17,7 @@ const MAX_FONT_SCALE = 1.3;
 const BORDER_WIDTH = outlines.regular.borderWidth;
 
 interface SwipeableEstimateRowProps {
+  /** The estimate that a press opens and a swipe deletes. */
   savedEstimate: SavedEstimate;
   /** Titles the row with the scheme, for a list of one person's estimates. */
   isLabelHidden?: boolean;

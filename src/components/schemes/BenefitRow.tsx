@@ -24,10 +24,15 @@ interface BenefitRowProps extends Pick<
   PressableProps,
   'onPress' | 'accessibilityActions' | 'onAccessibilityAction'
 > {
+  /** Selects the thumbnail. Undefined for a scheme that has left the pack. */
   category: Category | undefined;
+  /** The scheme's name or the estimate's label. */
   title: string;
+  /** A line under the title. */
   caption: string;
+  /** Shown at the end of the row. */
   amountInr: number;
+  /** Shown under the amount. */
   amountPeriod: AmountPeriod;
   /** Badges under the row. */
   children?: ReactNode;

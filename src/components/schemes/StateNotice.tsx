@@ -10,7 +10,9 @@ import { useCurrentDate } from '../useCurrentDate';
 const LAST_TIER = { index: Infinity, isBetweenTiers: false };
 
 interface StateNoticeProps {
+  /** The scheme whose State rules are shown. */
   scheme: Scheme;
+  /** Null when no State is chosen. */
   state: State | null;
 }
 

@@ -12,6 +12,7 @@ import { showToast } from '../ui/ToastHost';
 interface DeleteAllSheetProps {
   /** The number of records that would be deleted, unreadable ones included. */
   recordCount: number;
+  /** Called on a dismissal, and after a successful delete. */
   onClose: () => void;
 }
 

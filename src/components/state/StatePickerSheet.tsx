@@ -4,7 +4,9 @@ import PickerSheet from '../ui/PickerSheet';
 import { getStateOptions, matchesStateOption } from './stateOptions';
 
 export interface StatePickerProps {
+  /** Null when no State is chosen. */
   stateCode: string | null;
+  /** Receives null for "No State". */
   onChange: (stateCode: string | null) => void;
   /** Tells the user that the choice leaves their own State as it is. */
   isForOneEstimate?: boolean;

@@ -7,6 +7,7 @@ import { fitFontScale } from './fitFontScale';
 import { getTextStyle } from './textStyle';
 
 interface AppTextProps extends Omit<TextProps, 'children' | 'maxFontSizeMultiplier'> {
+  /** One string, whose script selects the font. */
   children: string;
   /** The type style. Defaults to `body`. */
   variant?: TextVariant;
@@ -14,6 +15,7 @@ interface AppTextProps extends Omit<TextProps, 'children' | 'maxFontSizeMultipli
   color?: ColorName;
   /** The limit on the phone's text scale. Defaults to the variant's. */
   maxScale?: number;
+  /** For moving the screen reader's focus to the text. */
   ref?: Ref<Text>;
 }
 

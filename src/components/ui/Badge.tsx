@@ -16,9 +16,11 @@ export const TONE_FILLS = {
 export type Tone = keyof typeof TONE_FILLS;
 
 interface BadgeProps {
+  /** Wraps when it is wider than the row. */
   text: string;
   /** The fill. The text and icon must carry the meaning without it. */
   tone: Tone;
+  /** Shown before the text. */
   icon?: IconName;
 }
 

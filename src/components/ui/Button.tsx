@@ -16,6 +16,7 @@ const VARIANTS = {
 interface ButtonProps {
   /** The visible text and the accessible name. */
   title: string;
+  /** Not called while `disabled`. */
   onPress: () => void;
   /** `accent` is for a dark card. Defaults to `primary`. */
   variant?: Exclude<keyof typeof VARIANTS, 'disabled'>;
@@ -23,9 +24,11 @@ interface ButtonProps {
   icon?: IconName;
   /** Shown after the title. */
   trailingIcon?: IconName;
+  /** Also replaces the colours of `variant`. */
   disabled?: boolean;
   /** Read by a screen reader after the title. */
   accessibilityHint?: string;
+  /** Applied last, such as a margin. */
   style?: StyleProp<ViewStyle>;
 }
 

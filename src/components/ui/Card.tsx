@@ -9,6 +9,7 @@ interface CardProps extends ViewProps {
   variant?: keyof typeof variantStyles;
   /** A heading above the content. */
   title?: string;
+  /** For measuring the card. */
   ref?: Ref<View>;
 }
 

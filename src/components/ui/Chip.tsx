@@ -8,8 +8,11 @@ import Icon, { type IconName } from './Icon';
 const MAX_FONT_SCALE = 1.3;
 
 interface ChipProps {
+  /** The visible text. */
   title: string;
+  /** Called on a tap. */
   onPress: () => void;
+  /** Shown before the title. */
   icon?: IconName;
   /** Shows a chevron, for a chip that opens a picker. */
   hasMenu?: boolean;

@@ -12,8 +12,11 @@ import { fieldStyle } from './TextField';
 interface DropdownProps<Value> {
   /** The question. It is the accessible name and the title of the list. */
   label: string;
+  /** A long list gets a search field. */
   options: Option<Value>[];
+  /** Undefined shows the placeholder. */
   value: Value | undefined;
+  /** Called before the list closes. */
   onChange: (value: Value) => void;
 }
 

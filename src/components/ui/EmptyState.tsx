@@ -7,7 +7,9 @@ import Card from './Card';
 import Icon, { type IconName } from './Icon';
 
 interface EmptyStateProps {
+  /** Shown in a tile above the title. */
   icon: IconName;
+  /** A level 2 heading. */
   title: string;
   /** Says what to do next. */
   body: string;

@@ -10,7 +10,9 @@ const CARD_INSET = 80;
 const CHARACTER_WIDTH_EM = 0.64;
 
 interface FittedAmountProps {
+  /** The formatted amount. */
   text: string;
+  /** Defaults to `primary`. */
   color?: ColorName;
 }
 

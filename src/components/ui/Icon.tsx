@@ -15,6 +15,7 @@ export const ICON_FONT_SOURCES = Ionicons.font;
 export type IconName = keyof typeof iconGlyphs;
 
 interface IconProps {
+  /** A glyph of the subset font. */
   name: IconName;
   /** In dp. Defaults to 20. */
   size?: number;

@@ -4,9 +4,11 @@ import { colors, MIN_TOUCH_SIZE, outlines, pressedStyles, radii } from '../../th
 import Icon, { type IconName } from './Icon';
 
 interface IconButtonProps {
+  /** The only visible content. */
   icon: IconName;
   /** The accessible name. */
   label: string;
+  /** Called on a tap. */
   onPress: () => void;
 }
 

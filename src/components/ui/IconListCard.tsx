@@ -8,7 +8,9 @@ import IconText from './IconText';
 interface IconListCardProps extends Pick<ComponentProps<typeof Card>, 'title' | 'variant'> {
   /** The card is not rendered when this is empty. */
   items: string[];
+  /** The bullet of every item. */
   icon: IconName;
+  /** Defaults to `text`. */
   iconColor?: ColorName;
 }
 

@@ -7,11 +7,15 @@ import Icon, { type IconName } from './Icon';
 import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 interface IconTextProps {
+  /** Hidden from screen readers. */
   icon: IconName;
+  /** Wraps beside the icon. */
   text: string;
   /** Defaults to `color`. */
   iconColor?: ColorName;
+  /** Defaults to `text`. */
   color?: ColorName;
+  /** Defaults to `body`. */
   variant?: TextVariant;
 }
 

@@ -106,6 +106,7 @@ const SHAPES = {
 export type IllustrationName = keyof typeof SHAPES;
 
 interface IllustrationProps {
+  /** Selects the drawing. */
   name: IllustrationName;
   /** The width and height in dp. */
   size: number;

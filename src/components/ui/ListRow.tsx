@@ -7,16 +7,19 @@ import Icon, { type IconName } from './Icon';
 import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 interface ListRowProps {
+  /** The first line. */
   title: string;
   /** The current value, at the end of the row or under the title. */
   value?: string;
   /** A second line under the title. */
   caption?: string;
+  /** Shown before the title, except in a narrow layout. */
   icon?: IconName;
   /** A thumbnail in place of `icon`. The row is then named by its content. */
   leading?: ReactNode;
   /** Defaults to a chevron when the row is pressable. Null shows none. */
   trailingIcon?: IconName | null;
+  /** Applies to the title and `icon`. Defaults to `text`. */
   color?: ColorName;
   /** Without it, the row is plain text. */
   onPress?: () => void;

@@ -7,9 +7,13 @@ import type { IconName } from './Icon';
 import IconText from './IconText';
 
 interface NoticeProps {
+  /** The fill. The text and icon must carry the meaning without it. */
   tone: Tone;
+  /** Shown before the title. */
   icon: IconName;
+  /** The first line, in bold. */
   title: string;
+  /** A paragraph under the title. */
   body?: string;
   /** The action that resolves the notice. */
   children?: ReactNode;

@@ -9,8 +9,11 @@ import type { Option } from './option';
 interface OptionListProps<Value> {
   /** The accessible name of the group. */
   label: string;
+  /** An empty list shows that nothing matches the search. */
   options: Option<Value>[];
+  /** Undefined selects nothing. */
   value: Value | undefined;
+  /** Also called for the option that is already selected. */
   onSelect: (value: Value) => void;
 }
 

@@ -16,13 +16,17 @@ function matchesLabel(option: Option<unknown>, query: string): boolean {
 }
 
 interface PickerSheetProps<Value> {
+  /** The heading, and the accessible name of the list. */
   title: string;
   /** Explains the effect of the choice. */
   description?: string;
+  /** A long list gets a search field. */
   options: Option<Value>[];
+  /** Undefined selects nothing. */
   value: Value | undefined;
   /** Called before `onClose`. */
   onSelect: (value: Value) => void;
+  /** Called on a dismissal, and after a selection. */
   onClose: () => void;
   /** Defaults to a search of the labels. */
   matchesQuery?: (option: Option<Value>, query: string) => boolean;

@@ -26,7 +26,9 @@ function measureView(view: View, ancestor: View): Promise<{ top: number; height:
 }
 
 interface ScrollColumnProps {
+  /** Applies to the scrolling content. */
   style: StyleProp<ViewStyle>;
+  /** Can call `usePinView`. */
   children: ReactNode;
 }
 

@@ -13,8 +13,11 @@ interface SearchFieldProps {
   label: string;
   /** Defaults to `label`. */
   placeholder?: string;
+  /** The clear button shows while this is not empty. */
   value: string;
+  /** Receives an empty string from the clear button. */
   onChangeText: (text: string) => void;
+  /** For preparing a search before the first keystroke. */
   onFocus?: () => void;
 }
 

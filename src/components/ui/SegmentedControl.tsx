@@ -10,9 +10,11 @@ const ICON_SIZE = 16;
 interface SegmentedControlProps<Value> {
   /** The question. A screen reader reads it with each option. */
   label: string;
+  /** They wrap when they do not fit one row. */
   options: Option<Value>[];
   /** Undefined selects nothing. */
   value: Value | undefined;
+  /** Also called for the option that is already selected. */
   onChange: (value: Value) => void;
   /** Outlines each segment, so that they look pressable while none is selected. */
   isSeparated?: boolean;

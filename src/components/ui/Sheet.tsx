@@ -12,6 +12,7 @@ const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
 
 interface SheetProps {
+  /** The heading and the accessible name. */
   title: string;
   /** Called for a swipe down, the backdrop or Back. The owner must then unmount the sheet. */
   onClose: () => void;

@@ -7,11 +7,15 @@ import { listRowStyle } from './ListRow';
 import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 interface SwitchRowProps {
+  /** The visible text and the accessible name. */
   title: string;
   /** Explains the setting, under the row. */
   description: string;
+  /** Shown before the title, except in a narrow layout. */
   icon: IconName;
+  /** The current value. */
   isOn: boolean;
+  /** Receives the opposite of `isOn`. */
   onChange: (isOn: boolean) => void;
 }
 

@@ -7,8 +7,11 @@ import Icon, { type IconName } from './Icon';
 interface TextButtonProps {
   /** The visible text and the accessible name. */
   title: string;
+  /** Called on a tap. */
   onPress: () => void;
+  /** Shown before the title. */
   icon?: IconName;
+  /** Shown after the title. */
   trailingIcon?: IconName;
   /** Defaults to `text`. */
   color?: ColorName;

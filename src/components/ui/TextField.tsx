@@ -10,6 +10,7 @@ import { getTextStyle } from './textStyle';
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   /** The accessible name. */
   label: string;
+  /** Its script selects the font. */
   value: string;
   /** Defaults to `body`. */
   variant?: TextVariant;
@@ -17,6 +18,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   leading?: ReactNode;
   /** Shown inside the field, after the text. */
   trailing?: ReactNode;
+  /** Colours the outline. The caller shows the error text. */
   hasError?: boolean;
   /** Rounds the ends fully, for a search field. */
   isRound?: boolean;

@@ -5,7 +5,9 @@ import AppText from './AppText';
 import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 interface ValueRowProps {
+  /** Shown at the start of the line. */
   label: string;
+  /** The formatted figure. */
   value: string;
   /** Emphasises the row as the sum of the rows above it. */
   isTotal?: boolean;

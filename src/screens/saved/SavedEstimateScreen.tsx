@@ -32,6 +32,7 @@ import {
 } from '../../store';
 
 interface SavedResultProps extends Pick<ScreenProps<'SavedEstimate'>, 'navigation'> {
+  /** The record to show. */
   savedEstimate: SavedEstimate;
 }
 
