@@ -75,7 +75,6 @@ export function createDriver(page: Page, language = 'en') {
 
   return {
     page,
-    language,
     t,
     pressButton,
     pressButtonContaining,

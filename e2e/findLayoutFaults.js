@@ -1,6 +1,7 @@
 /**
- * Injected into the page as a script. Returns a description of each visible text that is clipped, split inside a
- * word, overlapping another or (for `isTranslated`) in English, and of each small touch target.
+ * Injected into the page as a script. Returns a description of each visible text that is clipped,
+ * split inside a word, overlapping another or (for `isTranslated`) in English, and of each small
+ * touch target.
  */
 globalThis.findLayoutFaults = (isTranslated) => {
   const MIN_TOUCH_SIZE = 48;

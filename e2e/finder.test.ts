@@ -3,24 +3,22 @@ import { test } from 'node:test';
 
 import { FARMER_SCREENS } from '../test/fixtures/finderAnswers';
 import { captureScreenshot } from './captureScreenshot';
+import { createDriver } from './createDriver';
+import { TEST_DEVICES } from './devices';
 import { createFinderSteps } from './finderSteps';
 import { withApp } from './openApp';
 
 const isTextVisible = (page, text) =>
   page.getByText(text, { exact: true }).filter({ visible: true }).first().isVisible();
 
-for (const options of [
-  { language: 'en', width: 390 },
-  { language: 'hi', width: 320 },
-  { language: 'ta', width: 320, fontScale: 2 },
-]) {
-  test(`a farmer who needs a house reaches the totals in ${options.language}`, () =>
-    withApp({ ...options, stateCode: 'UP' }, async (page) => {
-      const finder = createFinderSteps(page, options.language);
+for (const device of TEST_DEVICES) {
+  test(`a farmer who needs a house reaches the totals in ${device.language}`, () =>
+    withApp({ ...device, stateCode: 'UP' }, async (page) => {
+      const finder = createFinderSteps(createDriver(page, device.language));
       await finder.startFinder(['farming', 'housing']);
-      await captureScreenshot(page, `finder-questions-${options.language}`);
+      await captureScreenshot(page, `finder-questions-${device.language}`);
       await finder.answerScreens(FARMER_SCREENS);
-      await captureScreenshot(page, `finder-matches-${options.language}`, { isFullHeight: true });
+      await captureScreenshot(page, `finder-matches-${device.language}`, { isFullHeight: true });
 
       assert(await isTextVisible(page, '₹7,800'));
     }));
@@ -28,7 +26,7 @@ for (const options of [
 
 test('a follow-up returns to the matches with an amount', () =>
   withApp({ stateCode: 'UP' }, async (page) => {
-    const finder = createFinderSteps(page);
+    const finder = createFinderSteps(createDriver(page));
     await finder.startFinder(['solar']);
     await finder.answerScreens([
       { hasResidentialGridConnection: true, hasEarlierSolarSubsidy: false, capacityKw: null },

@@ -1,17 +1,12 @@
 import './stubFontImports';
 
-import type { Page } from 'playwright-core';
-
 import type { FinderAnswers } from '../src/engine/finder';
-import { createI18n, getInputLabel, getOptionLabel, translateMessage } from '../src/i18n';
-import { SCHEMES } from '../src/rules';
+import { getInputLabel, getOptionLabel, translateMessage } from '../src/i18n';
+import { getSchemeWithInput } from '../test/fixtures/finderAnswers';
+import type { Driver } from './createDriver';
 
-/** Returns the steps of the finder for an app that runs in `language`. */
-export function createFinderSteps(page: Page, language = 'en') {
-  const { t } = createI18n(language);
-  const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
-  const pressRadio = (name: string) => page.getByRole('radio', { name, exact: true }).click();
-
+/** Returns a user's actions in the finder. */
+export function createFinderSteps({ page, t, pressButton, pressRadio }: Driver) {
   async function chooseSituations(situationIds: string[]) {
     for (const id of situationIds) {
       const name = translateMessage(t, { key: `finder.situations.${id}`, values: {} });
@@ -20,8 +15,7 @@ export function createFinderSteps(page: Page, language = 'en') {
   }
 
   async function answerQuestion(key: string, answer: FinderAnswers[string]) {
-    const scheme = SCHEMES.find(({ inputs }) => inputs.some((input) => input.key === key));
-    if (!scheme) throw new Error(`No scheme has input "${key}"`);
+    const scheme = getSchemeWithInput(key);
     const question = getInputLabel(t, scheme, key);
     if (typeof answer === 'number') {
       await page.getByRole('textbox', { name: question }).fill(String(answer));
@@ -29,9 +23,10 @@ export function createFinderSteps(page: Page, language = 'en') {
       const dropdown = page.getByRole('button', { name: question });
       if (await dropdown.isVisible()) await dropdown.click();
       await pressRadio(getOptionLabel(t, scheme, key, answer));
+    } else if (answer === null) {
+      await pressRadio(`${t('finder.notSure')}, ${question}`);
     } else {
-      const label = t(answer === null ? 'finder.notSure' : answer ? 'format.yes' : 'format.no');
-      await pressRadio(`${label}, ${question}`);
+      await pressRadio(`${t(answer ? 'format.yes' : 'format.no')}, ${question}`);
     }
   }
 

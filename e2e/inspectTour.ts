@@ -1,6 +1,7 @@
 import { auditScreen } from './auditScreen';
 import { captureScreenshot } from './captureScreenshot';
-import { getDeviceName, runTour, type Device } from './tours';
+import { getDeviceName, type Device } from './devices';
+import { runTour } from './tours';
 import type { Tour } from './tours/tour';
 
 /** These states depend on the viewport or on a gesture, which a resize would disturb. */

@@ -47,7 +47,7 @@ function createClockScript(startTime: string): string {
 }
 
 /** Launches the dev entry with empty storage. It starts on Home unless `isOnboarded` is false. */
-export async function openApp({
+async function openApp({
   width = 390,
   height = 844,
   date = '2027-01-10',

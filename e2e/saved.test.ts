@@ -1,19 +1,16 @@
+import './stubFontImports';
+
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import path from 'node:path';
 import { test } from 'node:test';
 
+import { createI18n, getSchemeText, LANGUAGES } from '../src/i18n';
 import { SCHEMES } from '../src/rules';
+import { launchStores } from '../test/fakes/launchStores';
+import { createCaseSnapshots } from '../test/fixtures/snapshots';
 import { captureScreenshot } from './captureScreenshot';
 import { withApp } from './openApp';
-
-// Metro turns a font file into an asset id. Node needs to be told to, before src/i18n loads.
-const requireSource = createRequire(__filename);
-requireSource.extensions['.ttf'] = (module) => (module.exports = 0);
-const { createI18n, getSchemeText, LANGUAGES } = requireSource('../src/i18n');
-const { launchStores } = requireSource('../test/fakes/launchStores');
-const { createCaseSnapshots } = requireSource('../test/fixtures/snapshots');
 
 const SAMPLE_APP = { scenario: { hasSampleEstimates: true } };
 const LONG_LABEL = 'रामप्रसाद चौधरी மீனாட்சி <b>x</b> $t(x) WWWWWWWWW';
@@ -21,8 +18,8 @@ const SCHEMES_PER_PAGE = 4;
 
 const getButton = (page, name) => page.getByRole('button', { name });
 
-/** Drags a finger sideways from near the right edge of `locator`. */
-async function dragFinger(page, locator, distance) {
+/** Drags a touch point by `distance` dp, from near the right edge of `locator`. */
+async function dragHorizontally(page, locator, distance) {
   const { x, y, width, height } = await locator.boundingBox();
   const session = await page.context().newCDPSession(page);
   const dispatchTouch = (type, offset) =>
@@ -38,13 +35,18 @@ async function dragFinger(page, locator, distance) {
   await dispatchTouch('touchEnd');
 }
 
+/** Opens the list. Returns the row of one sample estimate, and its box before any drag. */
+async function openSampleRow(page) {
+  await getButton(page, 'See all').click();
+  const row = getButton(page, /Our house/);
+  return { row, closedBox: await row.boundingBox() };
+}
+
 test('a long drag deletes a row, and undo puts it back closed', () =>
   withApp(SAMPLE_APP, async (page) => {
-    await getButton(page, 'See all').click();
-    const row = getButton(page, /Our house/);
-    const closedBox = await row.boundingBox();
+    const { row, closedBox } = await openSampleRow(page);
 
-    await dragFinger(page, row, -240);
+    await dragHorizontally(page, row, -240);
     await row.waitFor({ state: 'detached' });
     await getButton(page, 'Undo').click();
 
@@ -53,11 +55,9 @@ test('a long drag deletes a row, and undo puts it back closed', () =>
 
 test('a short drag springs back and deletes nothing', () =>
   withApp(SAMPLE_APP, async (page) => {
-    await getButton(page, 'See all').click();
-    const row = getButton(page, /Our house/);
-    const closedBox = await row.boundingBox();
+    const { row, closedBox } = await openSampleRow(page);
 
-    await dragFinger(page, row, -80);
+    await dragHorizontally(page, row, -80);
     await captureScreenshot(page, 'saved-list');
 
     assert.equal(Math.round((await row.boundingBox()).x), closedBox.x);
@@ -65,36 +65,38 @@ test('a short drag springs back and deletes nothing', () =>
 
 test('a row closes again when its delete fails', () =>
   withApp({ scenario: { hasSampleEstimates: true, hasFailingWrites: true } }, async (page) => {
-    await getButton(page, 'See all').click();
-    const row = getButton(page, /Our house/);
-    const closedBox = await row.boundingBox();
+    const { row, closedBox } = await openSampleRow(page);
 
-    await dragFinger(page, row, -240);
+    await dragHorizontally(page, row, -240);
     await page.getByText('Not deleted. Try again.').waitFor();
     await captureScreenshot(page, 'saved-delete-failed');
 
     assert.equal(Math.round((await row.boundingBox()).x), closedBox.x);
   }));
 
-/** Picks the schemes one at a time, each time the one that adds the most text to the checklist. */
-function pickLongestChecklists(t) {
-  const picked = [];
+/** Selects the schemes one at a time, each time the one that adds the most text to the checklist. */
+function selectLongestChecklists(t) {
+  const selectedSchemes = [];
+  const isListed = (documentId) =>
+    selectedSchemes.flatMap(({ documents }) => documents).some(({ id }) => id === documentId);
   const measureAddedText = (scheme) =>
     scheme.documents
-      .filter(({ id }) => !picked.some(({ documents }) => documents.some((d) => d.id === id)))
+      .filter(({ id }) => !isListed(id))
       .map(({ id }) => getSchemeText(t, scheme, `documents.${id}`))
       .join('').length;
-  while (picked.length < SCHEMES_PER_PAGE) {
-    picked.push(SCHEMES.toSorted((a, b) => measureAddedText(b) - measureAddedText(a))[0]);
+  while (selectedSchemes.length < SCHEMES_PER_PAGE) {
+    selectedSchemes.push(
+      SCHEMES.toSorted((left, right) => measureAddedText(right) - measureAddedText(left))[0],
+    );
   }
-  return picked;
+  return selectedSchemes;
 }
 
 /** Stores an outdated estimate of each scheme, with its longest first warning, and restarts. */
 async function seedPerson(page, languageCode, schemes) {
   const candidates = createCaseSnapshots(languageCode)
     .filter(({ result }) => result.eligibility !== 'unlikely')
-    .sort((a, b) => b.result.warnings[0].length - a.result.warnings[0].length);
+    .sort((left, right) => right.result.warnings[0].length - left.result.warnings[0].length);
   const snapshots = schemes.map(({ id }) => ({
     ...candidates.find(({ schemeId }) => schemeId === id),
     rulesVersion: '2026-04-01',
@@ -136,7 +138,7 @@ for (const { code } of LANGUAGES) {
   test(`the four longest checklists print on one page in ${code}`, () =>
     withApp({ language: code }, async (page) => {
       const { t } = createI18n(code);
-      await seedPerson(page, code, pickLongestChecklists(t));
+      await seedPerson(page, code, selectLongestChecklists(t));
       await getButton(page, t('schemes.seeAll')).click();
       await page.getByRole('radio', { name: t('saved.byPerson') }).click();
       await getButton(page, t('saved.estimateCount', { count: SCHEMES_PER_PAGE })).click();

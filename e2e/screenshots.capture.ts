@@ -7,8 +7,9 @@ import { availableParallelism } from 'node:os';
 import { describe, test } from 'node:test';
 
 import { LANGUAGES } from '../src/i18n';
+import { getDeviceName, type Device } from './devices';
 import { inspectTour } from './inspectTour';
-import { EVERY_SCHEME_TOUR, getDeviceName, TOURS, type Device } from './tours';
+import { EVERY_SCHEME_TOUR, TOURS } from './tours';
 
 const SCREENS = [
   { width: 320, height: 640 },

@@ -11,9 +11,9 @@ test('changed rules have a new rulesVersion, recorded by `npm run record:rules-v
 
 describe('computeRulesChecksum', () => {
   const scheme = getScheme('rooftop-solar');
-  const computeChecksumWith = (changes) =>
+  const computeChangedChecksum = (changes) =>
     computeRulesChecksum([{ ...scheme, ...changes }], STATES);
-  const originalChecksum = computeChecksumWith({});
+  const originalChecksum = computeChangedChecksum({});
 
   test.each([
     ['a parameter', { params: { ...scheme.params, addedInr: 1 } }],
@@ -23,7 +23,7 @@ describe('computeRulesChecksum', () => {
     ['an input limit', { inputs: scheme.inputs.map((input) => ({ ...input, max: 999 })) }],
     ['a State rule', { stateRules: { KL: { notOfferedReason: 'Not offered' } } }],
   ])('changes with %s', (_description, changes) => {
-    expect(computeChecksumWith(changes)).not.toBe(originalChecksum);
+    expect(computeChangedChecksum(changes)).not.toBe(originalChecksum);
   });
 
   test("changes with a State's flag", () => {
@@ -35,13 +35,13 @@ describe('computeRulesChecksum', () => {
   test('ignores reworded text', () => {
     const exclusions = scheme.exclusions.map((exclusion) => ({ ...exclusion, reason: 'Reworded' }));
 
-    expect(computeChecksumWith({ summary: 'Reworded', exclusions })).toBe(originalChecksum);
+    expect(computeChangedChecksum({ summary: 'Reworded', exclusions })).toBe(originalChecksum);
   });
 
   test('ignores the order of parameters', () => {
     const params = Object.fromEntries(Object.entries(scheme.params).reverse());
 
-    expect(computeChecksumWith({ params })).toBe(originalChecksum);
+    expect(computeChangedChecksum({ params })).toBe(originalChecksum);
   });
 });
 

@@ -1,13 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import { createI18n, getInputLabel, getSchemeText } from '../src/i18n';
+import { createI18n, getInputLabel, getOptionLabel } from '../src/i18n';
 import { getScheme } from '../src/rules';
 import { advanceTime } from './renderApp';
 
 // These act as a user of the English app does: by role and visible name.
 
 const { t } = createI18n('en');
+
+export const queryButton = (name) => screen.queryByRole('button', { name });
 
 export async function pressButton(name) {
   fireEvent.press(screen.getByRole('button', { name }));
@@ -53,7 +55,7 @@ export async function fillCalculator(schemeId, inputs) {
     } else if (type === 'boolean') {
       await pressRadio(`${value ? 'Yes' : 'No'}, ${question}`);
     } else {
-      const optionLabel = getSchemeText(t, getScheme(schemeId), `inputs.${key}.options.${value}`);
+      const optionLabel = getOptionLabel(t, getScheme(schemeId), key, value);
       const isDropdown = options.length > 2;
       if (isDropdown) await pressButton(`${question} Choose one`);
       await pressRadio(isDropdown ? optionLabel : `${optionLabel}, ${question}`);

@@ -1,16 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createI18n, getOptionLabel } from '../src/i18n';
-import { SCHEMES } from '../src/rules';
 import { getQuestion, pressButton, pressRadio, typeText } from './appActions';
+import { getSchemeWithInput } from './fixtures/finderAnswers';
 
 const { t } = createI18n('en');
 
-const findSchemeWithInput = (key) =>
-  SCHEMES.find(({ inputs }) => inputs.some((input) => input.key === key));
-
 export function getFinderQuestion(key) {
-  return getQuestion(findSchemeWithInput(key).id, key);
+  return getQuestion(getSchemeWithInput(key).id, key);
 }
 
 export function chooseSituations(labels) {
@@ -37,9 +34,11 @@ export async function answerQuestions(answers) {
     } else if (typeof answer === 'string') {
       const dropdownName = `${question} Choose one`;
       if (screen.queryByRole('button', { name: dropdownName })) await pressButton(dropdownName);
-      await pressRadio(getOptionLabel(t, findSchemeWithInput(key), key, answer));
+      await pressRadio(getOptionLabel(t, getSchemeWithInput(key), key, answer));
+    } else if (answer === null) {
+      await pressRadio(`Not sure, ${question}`);
     } else {
-      await pressRadio(`${answer === null ? 'Not sure' : answer ? 'Yes' : 'No'}, ${question}`);
+      await pressRadio(`${answer ? 'Yes' : 'No'}, ${question}`);
     }
   }
 }

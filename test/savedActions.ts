@@ -7,8 +7,6 @@ import { advanceTime } from './renderApp';
 
 const ROW_LAYOUT = { x: 0, y: 0, width: 358, height: 80 };
 
-export const queryRow = (name) => screen.queryByRole('button', { name });
-
 /** Drags the row named `name` to the left by `distance` dp, and lets go. */
 export async function swipeRow(name, distance = 240) {
   const row = screen.getByRole('button', { name });

@@ -6,8 +6,9 @@ export const FINDER_TOURS: Tour[] = [
   {
     name: 'finder',
     options: { stateCode: 'UP' },
-    async run({ t, page, language, ...driver }, visitState) {
-      const finder = createFinderSteps(page, language);
+    async run(driver, visitState) {
+      const { t } = driver;
+      const finder = createFinderSteps(driver);
       await driver.pressButton(t('schemes.findMySchemes'));
       await finder.chooseSituations(['farming', 'housing']);
       await visitState('finder-situations');

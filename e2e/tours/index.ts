@@ -1,7 +1,8 @@
 import type { Page } from 'playwright-core';
 
 import { createDriver } from '../createDriver';
-import { withApp, type AppOptions } from '../openApp';
+import type { Device } from '../devices';
+import { withApp } from '../openApp';
 import { FINDER_TOURS } from './finderTours';
 import { LAUNCH_TOURS } from './launchTours';
 import { SAVED_TOURS } from './savedTours';
@@ -12,15 +13,6 @@ export { EVERY_SCHEME_TOUR } from './schemeTours';
 
 /** Together these reach every designed state of every screen. */
 export const TOURS = [...LAUNCH_TOURS, ...SCHEME_TOURS, ...SAVED_TOURS, ...FINDER_TOURS];
-
-export interface Device extends Pick<AppOptions, 'height' | 'fontScale'> {
-  language: string;
-  width: number;
-}
-
-export function getDeviceName({ language, width, fontScale = 1 }: Device): string {
-  return `${language}-${width}-${fontScale * 100}`;
-}
 
 export function runTour(
   tour: Tour,

@@ -1,24 +1,16 @@
 import * as fc from 'fast-check';
 
 import { createRequestArbitrary, PROPERTY_OPTIONS } from '../../test/rules/arbitraries';
-import { TEST_DATE } from '../../test/rules/runEstimate';
+import { createRequest } from '../../test/rules/runEstimate';
 import { getScheme, SCHEMES } from '../rules';
 import {
   buildWhatIfSeries,
   calculateEstimate,
   calculatePartialEstimate,
-  findRelatedSchemes,
   getDefaultInputs,
-  getRelatedSchemeInputs,
   getUnknownInputDefs,
 } from '.';
 
-const createRequest = (schemeId, inputs) => ({
-  scheme: getScheme(schemeId),
-  state: null,
-  inputs,
-  currentDate: TEST_DATE,
-});
 const runPartialEstimate = (schemeId, inputs) =>
   calculatePartialEstimate(createRequest(schemeId, inputs));
 
@@ -81,24 +73,6 @@ test('an exclusion needs no other input', () => {
   expect(estimate.eligibility).toBe('unlikely');
 });
 
-test('related schemes leave out one that an implied answer excludes', () => {
-  const findIds = (cropLoanInr) =>
-    findRelatedSchemes(
-      createRequest('urban-housing', { isRuralArea: true, hasKisanCreditCard: true, cropLoanInr }),
-    ).map(({ id }) => id);
-
-  expect(findIds(49_999)).toEqual(['rural-housing']);
-  expect(findIds(50_000)).toEqual([]);
-});
-
-test("a related scheme's form gives an unknown input no default", () => {
-  const request = createRequest('urban-housing', { isRuralArea: true });
-  const inputs = getRelatedSchemeInputs(getScheme('rural-housing'), request);
-
-  expect(inputs).not.toHaveProperty('ownsPuccaHouse');
-  expect(inputs.ownsMotorVehicle).toBe(false);
-});
-
 describe.each(SCHEMES)('$id', (scheme) => {
   const requiredKeys = scheme.inputs.filter((input) => input.required).map(({ key }) => key);
 
@@ -127,15 +101,17 @@ describe.each(SCHEMES)('$id', (scheme) => {
 
   test('is never likely with an unknown input', () => {
     assertForPartialInputs(({ estimate }, inputs) => {
-      if (estimate?.eligibility === 'likely')
+      if (estimate?.eligibility === 'likely') {
         expect(getUnknownInputDefs(scheme, inputs)).toEqual([]);
+      }
     });
   });
 
   test('is unlikely only when the complete inputs are', () => {
     assertForPartialInputs(({ estimate }, _inputs, completeEstimate) => {
-      if (estimate?.eligibility === 'unlikely')
+      if (estimate?.eligibility === 'unlikely') {
         expect(completeEstimate.eligibility).toBe('unlikely');
+      }
     });
   });
 

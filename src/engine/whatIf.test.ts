@@ -1,13 +1,9 @@
+import { createRequest } from '../../test/rules/runEstimate';
 import { getScheme } from '../rules';
 import { buildWhatIfSeries } from './whatIf';
 
 function buildSeries(schemeId, inputs) {
-  return buildWhatIfSeries({
-    scheme: getScheme(schemeId),
-    state: null,
-    inputs,
-    currentDate: '2027-01-10',
-  });
+  return buildWhatIfSeries(createRequest(schemeId, inputs));
 }
 
 function buildSolarSeries(capacityKw, inputs = {}) {

@@ -1,6 +1,6 @@
 import { changeLanguage, createI18n } from './createI18n';
 
-function interpolate(languageCode, template, values) {
+function interpolateTemplate(languageCode, template, values) {
   return createI18n(languageCode).t('missing', { defaultValue: template, ...values });
 }
 
@@ -37,7 +37,7 @@ test.each([
   ['date', '2027-01-10', '10 जनवरी 2027'],
   ['state', 'AS', 'असम'],
 ])('the %s formatter formats %s', (format, value, expected) => {
-  expect(interpolate('hi', `{{value, ${format}}}`, { value })).toBe(expected);
+  expect(interpolateTemplate('hi', `{{value, ${format}}}`, { value })).toBe(expected);
 });
 
 test.each(['{{amount}}', '$t(format.yes)', '<b>x</b> & "y"', '$& $1'])(
@@ -45,7 +45,7 @@ test.each(['{{amount}}', '$t(format.yes)', '<b>x</b> & "y"', '$& $1'])(
   (label) => {
     const template = '{{label}} | {{stateCode, state}} | {{date, date}} | {{amount, inr}}';
     const values = { label, stateCode: 'GA', date: '2027-01-10', amount: 5 };
-    expect(interpolate('en', template, values)).toBe(`${label} | Goa | 10 Jan 2027 | ₹5`);
+    expect(interpolateTemplate('en', template, values)).toBe(`${label} | Goa | 10 Jan 2027 | ₹5`);
   },
 );
 

@@ -1,21 +1,20 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { flattenText } from '../../test/rules/packText';
 import { DEFAULT_LANGUAGE, LANGUAGES } from './languages';
 
 const PLACEHOLDER = /{{.+?}}/g;
 /** Search words, which each language chooses freely. */
-const KEYWORD_LIST_KEY = /keywords$/i;
+const KEYWORD_KEY = /keywords\.\d+$/i;
 /** Abbreviations, names of sites and products, and addresses, which stay in Latin letters. */
 const UNTRANSLATED_TERM =
   /[\w-]+(\.[a-z]{2,})+\S*|\b[\w-]*[A-Z][\w-]*[A-Z\d][\w-]*|\b(kWp?|Kitna|Android|iPhone|iOS|Google|Apple)\b/g;
 
-function flattenText(tree, prefix = '') {
-  return Object.entries(tree).flatMap(([name, value]) => {
-    if (value === undefined || KEYWORD_LIST_KEY.test(name)) return [];
-    const key = prefix + name;
-    return typeof value === 'object' ? flattenText(value, `${key}.`) : [[key, value]];
-  });
+function listTextEntries(resources) {
+  return flattenText(resources)
+    .filter((entry) => !KEYWORD_KEY.test(entry.path))
+    .map((entry) => [entry.path, entry.text]);
 }
 
 function findDistinct(text, pattern) {
@@ -41,11 +40,11 @@ function readSourceText() {
     .join('\n');
 }
 
-const englishByKey = new Map(flattenText(DEFAULT_LANGUAGE.loadResources()));
+const englishByKey = new Map(listTextEntries(DEFAULT_LANGUAGE.loadResources()));
 
 describe.each(LANGUAGES)('$code', ({ loadResources }) => {
   test('has no empty string', () => {
-    expect(flattenText(loadResources()).filter(([, text]) => !text.trim())).toEqual([]);
+    expect(listTextEntries(loadResources()).filter(([, text]) => !text.trim())).toEqual([]);
   });
 
   test('has search keywords for every scheme', () => {
@@ -57,7 +56,7 @@ describe.each(LANGUAGES)('$code', ({ loadResources }) => {
 describe.each(LANGUAGES.filter((language) => language !== DEFAULT_LANGUAGE))(
   '$code',
   (language) => {
-    const textByKey = new Map(flattenText(language.loadResources()));
+    const textByKey = new Map(listTextEntries(language.loadResources()));
     const translations = [...textByKey]
       .filter(([key]) => englishByKey.has(key))
       .map(([key, text]) => ({ key, text, english: englishByKey.get(key) }));

@@ -1,3 +1,4 @@
+import { createRequest } from '../../test/rules/runEstimate';
 import { calculateEstimate } from '../engine';
 import { getScheme, SCHEMES } from '../rules';
 import {
@@ -24,12 +25,7 @@ test('localizeEstimate turns messages into text', () => {
     hasResidentialGridConnection: true,
     hasEarlierSolarSubsidy: false,
   };
-  const estimate = calculateEstimate({
-    scheme: getScheme('rooftop-solar'),
-    state: null,
-    inputs,
-    currentDate: '2027-01-10',
-  });
+  const estimate = calculateEstimate(createRequest('rooftop-solar', inputs));
   expect(localizeEstimate(t, estimate).warnings).toContainEqual(
     expect.stringContaining('Subsidy capped at 3 kW'),
   );

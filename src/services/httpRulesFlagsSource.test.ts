@@ -8,23 +8,23 @@ const server = setUpLoopbackServer();
 const fetchFlags = () => createHttpRulesFlagsSource(server.url).fetchFlags();
 const SAMPLE_BODY = JSON.stringify(sampleFlags);
 
-function replyWith(body, statusCode = 200) {
+function setResponse(body, statusCode = 200) {
   server.handleRequest = (response) => response.writeHead(statusCode).end(body);
 }
 
 it('reads the sample document', async () => {
-  replyWith(SAMPLE_BODY);
+  setResponse(SAMPLE_BODY);
   expect(await fetchFlags()).toEqual(sampleFlags);
 });
 
 it('makes one GET without a body', async () => {
-  replyWith(SAMPLE_BODY);
+  setResponse(SAMPLE_BODY);
   await fetchFlags();
   expect(server.requests).toMatchObject([{ method: 'GET', body: '' }]);
 });
 
 it('ignores fields that it does not know', async () => {
-  replyWith(JSON.stringify({ ...sampleFlags, comment: 'under review' }));
+  setResponse(JSON.stringify({ ...sampleFlags, comment: 'under review' }));
   expect(await fetchFlags()).toEqual(sampleFlags);
 });
 
@@ -37,12 +37,12 @@ it('joins a body that arrives in several chunks', async () => {
 });
 
 it('accepts a body of exactly the size limit', async () => {
-  replyWith(SAMPLE_BODY.padEnd(MAX_FLAGS_BYTES));
+  setResponse(SAMPLE_BODY.padEnd(MAX_FLAGS_BYTES));
   expect(await fetchFlags()).toEqual(sampleFlags);
 });
 
 it('rejects a body one byte over the size limit', async () => {
-  replyWith(SAMPLE_BODY.padEnd(MAX_FLAGS_BYTES + 1));
+  setResponse(SAMPLE_BODY.padEnd(MAX_FLAGS_BYTES + 1));
   await expect(fetchFlags()).rejects.toThrow('exceeds 16384 bytes');
 });
 
@@ -64,12 +64,12 @@ it.each([
   ['ids that are not strings', '{"rulesVersion":"2027-01-10","disabledSchemeIds":[1]}'],
   ['a missing list', '{"rulesVersion":"2027-01-10"}'],
 ])('rejects %s', async (_name, body) => {
-  replyWith(body);
+  setResponse(body);
   await expect(fetchFlags()).rejects.toMatchObject({ name: 'ValiError' });
 });
 
 it('rejects an error status even with a valid body', async () => {
-  replyWith(SAMPLE_BODY, 403);
+  setResponse(SAMPLE_BODY, 403);
   await expect(fetchFlags()).rejects.toThrow('status 403');
 });
 

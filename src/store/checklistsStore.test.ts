@@ -10,8 +10,8 @@ async function launchWithRamu() {
   await app.getSaved().saveEstimates([SNAPSHOT], 'Ramu');
   await app.getChecklists().setTicked('ramu', 'land', true);
   const getTicks = () => app.getChecklists().tickedIdsByPerson;
-  const deleteNewest = () => app.getSaved().deleteEstimate(app.getSaved().estimates[0].id);
-  return { ...app, getTicks, deleteNewest };
+  const deleteNewestEstimate = () => app.getSaved().deleteEstimate(app.getSaved().estimates[0].id);
+  return { ...app, getTicks, deleteNewestEstimate };
 }
 
 async function readTicksAfterRestart(storage) {
@@ -82,16 +82,16 @@ describe('movePerson', () => {
 
 describe("a person's ticks", () => {
   it('are removed when the undo window of their last estimate closes', async () => {
-    const { storage, getTicks, deleteNewest } = await launchWithRamu();
-    await deleteNewest();
+    const { storage, getTicks, deleteNewestEstimate } = await launchWithRamu();
+    await deleteNewestEstimate();
     await jest.advanceTimersByTimeAsync(UNDO_WINDOW_MS);
     expect(getTicks()).toEqual({});
     expect(storage.entries.has('checklist:ramu')).toBe(false);
   });
 
   it('are removed on a restart during the undo window', async () => {
-    const { storage, deleteNewest } = await launchWithRamu();
-    await deleteNewest();
+    const { storage, deleteNewestEstimate } = await launchWithRamu();
+    await deleteNewestEstimate();
     expect(await readTicksAfterRestart(storage)).toEqual({});
   });
 
@@ -102,17 +102,17 @@ describe("a person's ticks", () => {
   });
 
   it('survive an undone delete', async () => {
-    const { getSaved, getTicks, deleteNewest } = await launchWithRamu();
-    await deleteNewest();
+    const { getSaved, getTicks, deleteNewestEstimate } = await launchWithRamu();
+    await deleteNewestEstimate();
     await getSaved().undoDeletes();
     await jest.advanceTimersByTimeAsync(UNDO_WINDOW_MS);
     expect(getTicks()).toEqual({ ramu: ['land'] });
   });
 
   it('survive while another of their estimates remains', async () => {
-    const { getSaved, getTicks, deleteNewest } = await launchWithRamu();
+    const { getSaved, getTicks, deleteNewestEstimate } = await launchWithRamu();
     await getSaved().saveEstimates([SNAPSHOT], 'RAMU');
-    await deleteNewest();
+    await deleteNewestEstimate();
     await jest.advanceTimersByTimeAsync(UNDO_WINDOW_MS);
     expect(getTicks()).toEqual({ ramu: ['land'] });
   });

@@ -11,11 +11,11 @@ const STORED = {
   landUnit: 'bigha',
   bighasPerAcre: 1.6,
 };
-const serialize = (state, version = 1) => JSON.stringify({ state, version });
-const createStorage = (text = serialize(STORED)) => createMemoryStorage({ preferences: text });
+const serializeState = (state, version = 1) => JSON.stringify({ state, version });
+const createStorage = (text = serializeState(STORED)) => createMemoryStorage({ preferences: text });
 const flushWrites = () => new Promise(setImmediate);
 
-async function restart(storage) {
+async function readAfterRestart(storage) {
   await flushWrites();
   return (await launchStores(storage)).getPreferences();
 }
@@ -44,7 +44,7 @@ it('touches neither storage nor the network on creation', async () => {
 it('creates installId once', async () => {
   const { storage, getPreferences } = await launchStores();
   expect(getPreferences().installId).toMatch(/^[0-9a-f-]{36}$/);
-  expect((await restart(storage)).installId).toBe(getPreferences().installId);
+  expect((await readAfterRestart(storage)).installId).toBe(getPreferences().installId);
 });
 
 it('writes nothing on a launch that changes nothing', async () => {
@@ -55,7 +55,7 @@ it('writes nothing on a launch that changes nothing', async () => {
 it('keeps the last of several quick changes after a restart', async () => {
   const { storage, getPreferences } = await launchStores();
   for (const stateCode of ['UP', 'TN', 'UP']) getPreferences().updatePreferences({ stateCode });
-  expect((await restart(storage)).stateCode).toBe('UP');
+  expect((await readAfterRestart(storage)).stateCode).toBe('UP');
 });
 
 it('applies a change made before hydration on top of the stored values', async () => {
@@ -63,7 +63,7 @@ it('applies a change made before hydration on top of the stored values', async (
   const { preferences } = createStores(createFakeServices({ storage }));
   preferences.getState().updatePreferences({ language: 'ta' });
   await preferences.getState().hydrate();
-  expect(await restart(storage)).toMatchObject({ ...STORED, language: 'ta' });
+  expect(await readAfterRestart(storage)).toMatchObject({ ...STORED, language: 'ta' });
 });
 
 it('clears the analytics queue when consent is turned off', async () => {
@@ -92,7 +92,7 @@ describe('after a failed write', () => {
     const { storage, getPreferences } = await launchAndFailWrite();
     storage.failures = {};
     getPreferences().updatePreferences({ language: 'ta' });
-    expect(await restart(storage)).toMatchObject({ stateCode: 'TN', language: 'ta' });
+    expect(await readAfterRestart(storage)).toMatchObject({ stateCode: 'TN', language: 'ta' });
     expect(getPreferences().hasWriteFailed).toBe(false);
   });
 });
@@ -122,15 +122,15 @@ describe('after a rejected read', () => {
     getPreferences().continueWithDefaults();
     getPreferences().updatePreferences({ stateCode: 'TN' });
     expect(getPreferences()).toMatchObject({ status: 'ready', hasWriteFailed: true });
-    expect(await restart(storage)).toMatchObject(STORED);
+    expect(await readAfterRestart(storage)).toMatchObject(STORED);
   });
 });
 
 describe.each([
-  ['truncated JSON', serialize(STORED).slice(0, 40)],
-  ['a newer format', serialize(STORED, 2)],
-  ['a state that is not an object', serialize('UP')],
-  ['a consent that is not a boolean', serialize({ ...STORED, analyticsConsent: 'false' })],
+  ['truncated JSON', serializeState(STORED).slice(0, 40)],
+  ['a newer format', serializeState(STORED, 2)],
+  ['a state that is not an object', serializeState('UP')],
+  ['a consent that is not a boolean', serializeState({ ...STORED, analyticsConsent: 'false' })],
 ])('with %s', (_name, damagedText) => {
   it('is ready with consent off', async () => {
     const { getPreferences } = await launchStores(createStorage(damagedText));
@@ -153,6 +153,6 @@ describe.each([
 });
 
 it('resets only the invalid field', async () => {
-  const storage = createStorage(serialize({ ...STORED, landUnit: 'furlong' }));
-  expect(await restart(storage)).toMatchObject({ ...STORED, landUnit: 'hectare' });
+  const storage = createStorage(serializeState({ ...STORED, landUnit: 'furlong' }));
+  expect(await readAfterRestart(storage)).toMatchObject({ ...STORED, landUnit: 'hectare' });
 });

@@ -77,10 +77,10 @@ it.each([
   ['of a newer format', (text) => text.replace(/"version":1}$/, '"version":2}')],
   ['of the wrong shape', (text) => text.replace('"amountInr":60000', '"amountInr":"60000"')],
   ['stored under the key of another', (text) => text.replace('"id":"', '"id":"other-')],
-])('counts a record that is %s, and leaves its bytes in place', async (_name, damage) => {
+])('counts a record that is %s, and leaves its bytes in place', async (_name, corruptText) => {
   const { storage, estimates } = await createFilledStorage(3);
   const key = getEstimateKey(estimates[0]);
-  const damagedText = damage(storage.entries.get(key));
+  const damagedText = corruptText(storage.entries.get(key));
   storage.entries.set(key, damagedText);
   const { getSaved } = await launchStores(storage);
   expect(getSaved()).toMatchObject({ estimates: estimates.slice(1), unreadableCount: 1 });

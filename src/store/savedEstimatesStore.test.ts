@@ -10,9 +10,9 @@ const LARGER_SNAPSHOT = createSolarSnapshot(3);
 async function launchWithEstimates() {
   const app = await launchStores();
   for (const label of ['A', 'B', 'C']) await app.getSaved().saveEstimates([SNAPSHOT], label);
-  const [c, b, a] = app.getSaved().estimates;
+  const [estimateC, estimateB, estimateA] = app.getSaved().estimates;
   app.storage.writeLog.length = 0;
-  return { ...app, a, b, c };
+  return { ...app, estimateA, estimateB, estimateC };
 }
 
 const readLabelsAfterRestart = async (storage) => (await launchStores(storage)).getLabels();
@@ -50,10 +50,10 @@ describe('saveEstimates', () => {
   });
 
   it('writes one key and keeps the identity of the other records', async () => {
-    const { storage, getSaved, c } = await launchWithEstimates();
+    const { storage, getSaved, estimateC } = await launchWithEstimates();
     await getSaved().saveEstimates([SNAPSHOT], 'D');
     expect(storage.writeLog).toHaveLength(1);
-    expect(getSaved().estimates[1]).toBe(c);
+    expect(getSaved().estimates[1]).toBe(estimateC);
   });
 
   it('lists a record only after its write has finished', async () => {
@@ -88,87 +88,92 @@ describe('saveEstimates', () => {
 
 describe('updates', () => {
   it('replaces the content and keeps the id, label and createdAt', async () => {
-    const { storage, getSaved, b } = await launchWithEstimates();
+    const { storage, getSaved, estimateB } = await launchWithEstimates();
     jest.setSystemTime(new Date('2027-02-01T00:00:00Z'));
-    await getSaved().replaceEstimate(b.id, LARGER_SNAPSHOT);
+    await getSaved().replaceEstimate(estimateB.id, LARGER_SNAPSHOT);
     expect((await launchStores(storage)).getSaved().estimates[1]).toEqual({
-      ...b,
+      ...estimateB,
       ...LARGER_SNAPSHOT,
       updatedAt: '2027-02-01T00:00:00.000Z',
     });
   });
 
   it('fails to replace a deleted record', async () => {
-    const { getSaved, b } = await launchWithEstimates();
-    await getSaved().deleteEstimate(b.id);
-    expect(await getSaved().replaceEstimate(b.id, LARGER_SNAPSHOT)).toBe('writeFailed');
+    const { getSaved, estimateB } = await launchWithEstimates();
+    await getSaved().deleteEstimate(estimateB.id);
+    expect(await getSaved().replaceEstimate(estimateB.id, LARGER_SNAPSHOT)).toBe('writeFailed');
   });
 
   it('relabels only the given records', async () => {
-    const { storage, getSaved, a, c } = await launchWithEstimates();
-    await getSaved().relabelEstimates([a.id, c.id], 'Ramu');
+    const { storage, getSaved, estimateA, estimateC } = await launchWithEstimates();
+    await getSaved().relabelEstimates([estimateA.id, estimateC.id], 'Ramu');
     expect(await readLabelsAfterRestart(storage)).toEqual(['Ramu', 'B', 'Ramu']);
   });
 
   it('keeps updatedAt when it relabels', async () => {
-    const { getSaved, c } = await launchWithEstimates();
+    const { getSaved, estimateC } = await launchWithEstimates();
     const dateSpy = jest.spyOn(Date.prototype, 'toISOString');
     dateSpy.mockReturnValue('2099-01-01T00:00:00.000Z');
-    await getSaved().relabelEstimates([c.id], 'Ramu');
+    await getSaved().relabelEstimates([estimateC.id], 'Ramu');
     dateSpy.mockRestore();
-    expect(getSaved().estimates[0]).toMatchObject({ label: 'Ramu', updatedAt: c.updatedAt });
+    expect(getSaved().estimates[0]).toMatchObject({
+      label: 'Ramu',
+      updatedAt: estimateC.updatedAt,
+    });
   });
 
   it('restores the old labels when one write fails', async () => {
-    const { storage, getSaved, a, c } = await launchWithEstimates();
+    const { storage, getSaved, estimateA, estimateC } = await launchWithEstimates();
     failSecondWrite(storage);
-    expect(await getSaved().relabelEstimates([a.id, c.id], 'Ramu')).toBe('writeFailed');
+    expect(await getSaved().relabelEstimates([estimateA.id, estimateC.id], 'Ramu')).toBe(
+      'writeFailed',
+    );
     expect(await readLabelsAfterRestart(storage)).toEqual(['C', 'B', 'A']);
   });
 });
 
 describe('deleteEstimate and undoDeletes', () => {
   it('removes one key at once', async () => {
-    const { storage, getSaved, b } = await launchWithEstimates();
-    await getSaved().deleteEstimate(b.id);
-    expect(storage.writeLog).toEqual([{ type: 'remove', key: getEstimateKey(b) }]);
+    const { storage, getSaved, estimateB } = await launchWithEstimates();
+    await getSaved().deleteEstimate(estimateB.id);
+    expect(storage.writeLog).toEqual([{ type: 'remove', key: getEstimateKey(estimateB) }]);
   });
 
   it('keeps the record listed when the removal fails', async () => {
-    const { storage, getSaved, getLabels, b } = await launchWithEstimates();
+    const { storage, getSaved, getLabels, estimateB } = await launchWithEstimates();
     storage.failures.remove = () => true;
-    expect(await getSaved().deleteEstimate(b.id)).toBe('writeFailed');
+    expect(await getSaved().deleteEstimate(estimateB.id)).toBe('writeFailed');
     expect(getLabels()).toEqual(['C', 'B', 'A']);
   });
 
   it('restores several quick deletes, each once, in their old order', async () => {
-    const { storage, getSaved, getLabels, a, c } = await launchWithEstimates();
-    for (const { id } of [c, a, a]) void getSaved().deleteEstimate(id);
+    const { storage, getSaved, getLabels, estimateA, estimateC } = await launchWithEstimates();
+    for (const { id } of [estimateC, estimateA, estimateA]) void getSaved().deleteEstimate(id);
     await getSaved().undoDeletes();
     expect(getLabels()).toEqual(['C', 'B', 'A']);
     expect(await readLabelsAfterRestart(storage)).toEqual(['C', 'B', 'A']);
   });
 
   it('restores nothing after the undo window', async () => {
-    const { getSaved, getLabels, b } = await launchWithEstimates();
-    await getSaved().deleteEstimate(b.id);
+    const { getSaved, getLabels, estimateB } = await launchWithEstimates();
+    await getSaved().deleteEstimate(estimateB.id);
     await jest.advanceTimersByTimeAsync(UNDO_WINDOW_MS);
     await getSaved().undoDeletes();
     expect(getLabels()).toEqual(['C', 'A']);
   });
 
   it('restarts the undo window with a delete that is in progress as it closes', async () => {
-    const { getSaved, a, b } = await launchWithEstimates();
-    await getSaved().deleteEstimate(a.id);
-    void getSaved().deleteEstimate(b.id);
+    const { getSaved, estimateA, estimateB } = await launchWithEstimates();
+    await getSaved().deleteEstimate(estimateA.id);
+    void getSaved().deleteEstimate(estimateB.id);
     jest.advanceTimersByTime(UNDO_WINDOW_MS);
     await jest.advanceTimersByTimeAsync(UNDO_WINDOW_MS - 1);
     expect(getSaved().undoableCount).toBe(2);
   });
 
   it('stays undoable for another window after a failed undo', async () => {
-    const { storage, getSaved, b } = await launchWithEstimates();
-    await getSaved().deleteEstimate(b.id);
+    const { storage, getSaved, estimateB } = await launchWithEstimates();
+    await getSaved().deleteEstimate(estimateB.id);
     await jest.advanceTimersByTimeAsync(UNDO_WINDOW_MS - 1);
     storage.failures.set = jest.fn().mockReturnValueOnce(true);
     expect(await getSaved().undoDeletes()).toBe('writeFailed');
@@ -187,8 +192,8 @@ describe('deleteAllEstimates', () => {
   });
 
   it('ends a pending undo', async () => {
-    const { getSaved, b } = await launchWithEstimates();
-    await getSaved().deleteEstimate(b.id);
+    const { getSaved, estimateB } = await launchWithEstimates();
+    await getSaved().deleteEstimate(estimateB.id);
     await getSaved().deleteAllEstimates();
     await getSaved().undoDeletes();
     expect(getSaved().estimates).toEqual([]);

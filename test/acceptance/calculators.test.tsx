@@ -24,7 +24,7 @@ test('acceptance 1: the disclaimer comes before Home, and Saved Estimates is emp
 });
 
 test('acceptance 2: solar gives ₹60,000 at 2 kW and is capped at ₹78,000 from 3 kW', async () => {
-  const estimateFor = async (capacityKw) => {
+  const recalculateWithCapacity = async (capacityKw) => {
     await pressButton('Edit inputs');
     await fillCalculator('rooftop-solar', { capacityKw });
     await pressButton('Estimate');
@@ -34,11 +34,11 @@ test('acceptance 2: solar gives ₹60,000 at 2 kW and is capped at ₹78,000 fro
   await runCalculator('rooftop-solar', { capacityKw: 2 });
   expect(screen.getByTestId('amount')).toHaveTextContent('₹60,000');
 
-  await estimateFor(3);
+  await recalculateWithCapacity(3);
   expect(screen.getByTestId('amount')).toHaveTextContent('₹78,000');
   expect(screen.queryByText('Subsidy capped at 3 kW')).toBeNull();
 
-  await estimateFor(5);
+  await recalculateWithCapacity(5);
   expect(screen.getByTestId('amount')).toHaveTextContent('₹78,000');
   expect(screen.getByText('Subsidy capped at 3 kW')).toBeOnTheScreen();
 });

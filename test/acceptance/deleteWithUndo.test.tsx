@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../appActions';
+import { pressButton, queryButton } from '../appActions';
 import { createSolarSnapshot } from '../fixtures/snapshots';
 import { advanceTime, renderApp, restartApp } from '../renderApp';
-import { queryRow, swipeRow } from '../savedActions';
+import { swipeRow } from '../savedActions';
 
 async function openListWithOneEstimate() {
   const services = await renderApp({
@@ -16,14 +16,14 @@ async function openListWithOneEstimate() {
 test('acceptance 7: undo within 5 seconds restores a swiped estimate', async () => {
   const services = await openListWithOneEstimate();
   await swipeRow(/Uncle farm/);
-  expect(queryRow(/Uncle farm/)).toBeNull();
+  expect(queryButton(/Uncle farm/)).toBeNull();
 
   await advanceTime(4800);
   await pressButton('Undo');
-  expect(queryRow(/Uncle farm/)).toHaveTextContent(/₹60,000/);
+  expect(queryButton(/Uncle farm/)).toHaveTextContent(/₹60,000/);
 
   await restartApp(services);
-  expect(queryRow(/Uncle farm/)).toHaveTextContent(/₹60,000/);
+  expect(queryButton(/Uncle farm/)).toHaveTextContent(/₹60,000/);
 });
 
 test('acceptance 7: an estimate that is deleted again is gone after a restart', async () => {

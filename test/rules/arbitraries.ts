@@ -15,10 +15,10 @@ function createNumberArbitrary(scheme: Scheme, input: InputDef): fc.Arbitrary<nu
   if (min === undefined || max === undefined) throw new Error(`Input "${key}" has no min or max`);
 
   const valuesPerUnit = step ? 1 / step : unit === '₹' ? 1 : VALUES_PER_UNIT;
-  const toIndex = (value: number) => Math.round((value - min) * valuesPerUnit);
-  const maxIndex = toIndex(max);
+  const convertToIndex = (value: number) => Math.round((value - min) * valuesPerUnit);
+  const maxIndex = convertToIndex(max);
   const boundaryIndexes = [min, max, ...Object.values(scheme.params)]
-    .map(toIndex)
+    .map(convertToIndex)
     .flatMap((index) => [index - 1, index, index + 1])
     .filter((index) => index >= 0 && index <= maxIndex);
   // Most ranges extend far above their limits, so uniform values alone would rarely be eligible.

@@ -3,6 +3,11 @@ import { findState, getScheme } from '../../src/rules';
 
 export const TEST_DATE = '2027-01-10';
 
+/** Returns a request with no State and exactly `inputs`. */
+export function createRequest(schemeId, inputs) {
+  return { scheme: getScheme(schemeId), state: null, inputs, currentDate: TEST_DATE };
+}
+
 /** Runs a scheme with its default yes/no answers, overridden by `inputs`. */
 export function runEstimate(
   schemeId,

@@ -13,7 +13,7 @@ async function openApplySheet({ isOffline = false } = {}) {
   return services;
 }
 
-async function reconnect({ networkMonitor }) {
+async function restoreConnection({ networkMonitor }) {
   act(() => networkMonitor.setOffline(false));
   await advanceTime();
 }
@@ -48,8 +48,8 @@ test('a link that fails to open shows the offline message', async () => {
 test('the link opens once when the connection returns during the offline message', async () => {
   const services = await openApplySheet({ isOffline: true });
 
-  await reconnect(services);
-  await reconnect(services);
+  await restoreConnection(services);
+  await restoreConnection(services);
 
   expect(services.linkOpener.openedUrls).toEqual([APPLY_URL]);
 });
@@ -58,7 +58,7 @@ test('the link does not open after the offline message is closed', async () => {
   const services = await openApplySheet({ isOffline: true });
   await pressButton('Stay here');
 
-  await reconnect(services);
+  await restoreConnection(services);
 
   expect(services.linkOpener.openedUrls).toEqual([]);
 });

@@ -1,10 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton, typeText } from '../appActions';
-import { createDefaultSnapshot } from '../fixtures/defaultSnapshot';
-import { createSolarSnapshot } from '../fixtures/snapshots';
+import { pressButton, queryButton, typeText } from '../appActions';
+import { createDefaultSnapshot, createSolarSnapshot } from '../fixtures/snapshots';
 import { advanceTime, renderApp, restartApp } from '../renderApp';
-import { openPerson, queryRow, swipeRow } from '../savedActions';
+import { openPerson, swipeRow } from '../savedActions';
 
 const HOUSING = createDefaultSnapshot('rural-housing');
 const FARMING = createDefaultSnapshot('farmer-income-support');
@@ -48,7 +47,7 @@ describe('totals', () => {
     await pressButton(/₹78,000/);
     await pressButton('Recalculate with current rules');
     await pressButton('Replace saved estimate');
-    while (!queryRow('Print or PDF')) await pressButton('Back');
+    while (!queryButton('Print or PDF')) await pressButton('Back');
     expect(getTotal('One time')).toHaveTextContent(/₹78,000$/);
   });
 
@@ -63,7 +62,7 @@ describe('totals', () => {
 
   it('include a scheme that has left the pack', async () => {
     await openSummary([{ ...HOUSING, schemeId: 'removed', schemeName: 'Biogas plant' }]);
-    expect(queryRow(/Biogas plant/)).toBeOnTheScreen();
+    expect(queryButton(/Biogas plant/)).toBeOnTheScreen();
     expect(getTotal('One time')).toHaveTextContent(/₹1,20,000$/);
   });
 });
