@@ -6,6 +6,8 @@ import type { Inputs } from '../src/engine';
 import { createI18n, getInputLabel, getOptionLabel, getSchemeText } from '../src/i18n';
 import { getScheme } from '../src/rules';
 
+const SHEET_OPENING_MS = 500;
+
 /** Returns a user's actions on an app that runs in `language`. */
 export function createDriver(page: Page, language = 'en') {
   const { t } = createI18n(language);
@@ -20,8 +22,8 @@ export function createDriver(page: Page, language = 'en') {
 
   async function typeText(label: string, text: string) {
     const field = page.getByLabel(label, { exact: true }).and(page.locator('input:visible'));
-    // A click waits for a sheet to stop moving, which `fill` does not.
-    await field.click();
+    // Focusing a field in a sheet that is still opening makes Chromium scroll the sheet.
+    await page.waitForTimeout(SHEET_OPENING_MS);
     await field.fill(text);
   }
 

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
+import { TAP_GUARD_MS } from '../src/components/ui/useIsTapGuardActive';
 import { createI18n, getInputLabel, getOptionLabel } from '../src/i18n';
 import { getScheme } from '../src/rules';
 import { advanceTime } from './renderApp';
@@ -13,7 +14,7 @@ export const queryButton = (name) => screen.queryByRole('button', { name });
 
 export async function pressButton(name) {
   fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
+  await advanceTime(TAP_GUARD_MS);
 }
 
 export async function pressRadio(name) {

@@ -1,6 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 
 import App from '../src/App';
+import { TAP_GUARD_MS } from '../src/components/ui/useIsTapGuardActive';
 import { createStores } from '../src/store';
 import { createFakeServices } from './fakes/services';
 
@@ -30,7 +31,7 @@ async function seedStorage(services, preferences, estimates) {
 /** Launches the whole app on the storage of `services` as it is. */
 export async function launchApp(services = createFakeServices()) {
   render(<App services={services} />);
-  await advanceTime();
+  await advanceTime(TAP_GUARD_MS);
   return services;
 }
 

@@ -6,12 +6,12 @@ import {
   getUnverifiedConditions,
   isLikelyEligible,
 } from './eligibility';
-import { createFormulaContext, type TopUpTier } from './formula';
-import { getFormula } from './formulas';
+import type { TopUpTier } from './formula';
 import { getSkippedInputDefs, pickVisibleInputs } from './inputs';
 import { createSchemeMessage } from './messages';
 import { roundLines, roundRupees, sumAmounts } from './money';
 import { hasPeriodEnded, isPackOutdated } from './period';
+import { runFormula } from './runFormula';
 import { getStateNotes, getStateTopUp } from './stateRules';
 import type { Estimate, EstimateRequest, Inputs, Message } from './types';
 
@@ -40,7 +40,7 @@ function roundAmount<Line extends { amountInr?: number }>(line: Line): Line {
 
 /**
  * Calculates the estimate for valid inputs. Values of hidden inputs are ignored. An absent required
- * input gives at best `possible`, and throws if the formula reads it: see `calculatePartialEstimate`.
+ * input gives at best `possible`, and throws if the amount needs it: see `calculatePartialEstimate`.
  */
 export function calculateEstimate(request: EstimateRequest): Estimate {
   const { scheme, state, currentDate } = request;
@@ -79,7 +79,7 @@ export function calculateEstimate(request: EstimateRequest): Estimate {
     supplementaryAmounts = [],
     additionalBenefits = [],
     topUpTier = FIRST_TOP_UP_TIER,
-  } = getFormula(scheme.formulaId)(createFormulaContext(scheme, state, inputs));
+  } = runFormula(scheme, state, inputs);
   const breakdown = roundLines(exactBreakdown);
   const isLikely = !isEnded && isLikelyEligible(scheme, inputs);
   const topUp = getStateTopUp(request, topUpTier, amountPeriod);

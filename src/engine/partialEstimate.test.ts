@@ -47,8 +47,23 @@ describe('an unknown condition', () => {
 });
 
 test('the missing keys are the unknown numbers and the choices that the formula reads', () => {
-  expect(runPartialEstimate('crop-loan-interest', {})).toEqual({
-    missingKeys: ['cropLoanInr', 'expectsPromptRepayment'],
+  expect(runPartialEstimate('crop-insurance', {})).toEqual({
+    missingKeys: ['cropType', 'insuredAreaHectares'],
+  });
+});
+
+describe('an unknown yes/no input that changes the amount', () => {
+  const { estimate } = runPartialEstimate('crop-loan-interest', {
+    cropLoanInr: 100_000,
+    hasKisanCreditCard: true,
+  });
+
+  test('gives the lower amount, as possible', () => {
+    expect(estimate).toMatchObject({ amountInr: 1_500, eligibility: 'possible' });
+  });
+
+  test('says so in the first warning', () => {
+    expect(estimate.warnings[0].key).toBe('engine.lowerAmount');
   });
 });
 
@@ -115,9 +130,12 @@ describe.each(SCHEMES)('$id', (scheme) => {
     });
   });
 
-  test('gives no amount other than that of the complete, eligible inputs', () => {
+  test('gives the amount of the complete, eligible inputs, or says that it is lower', () => {
     assertForPartialInputs(({ estimate }, _inputs, completeEstimate) => {
-      if (estimate && completeEstimate.eligibility !== 'unlikely') {
+      if (!estimate || completeEstimate.eligibility === 'unlikely') return;
+      if (estimate.warnings.some(({ key }) => key === 'engine.lowerAmount')) {
+        expect(estimate.amountInr).toBeLessThanOrEqual(completeEstimate.amountInr);
+      } else {
         expect(estimate.amountInr).toBe(completeEstimate.amountInr);
       }
     });

@@ -40,15 +40,18 @@ function findMissingKeys(request: EstimateRequest): string[] {
   const unknownInputDefs = getUnknownInputDefs(scheme, inputs);
   if (unknownInputDefs.length === 0 || isExcluded(scheme, state, inputs)) return [];
   const readKeys = findChoiceKeysRead({ ...request, inputs });
-  return unknownInputDefs
-    .filter(({ key, type }) => type === 'number' || readKeys.has(key))
-    .map(({ key }) => key);
+  const revealsRequiredInput = (key: string) =>
+    scheme.inputs.some(({ required, visibleWhen }) => required && visibleWhen?.key === key);
+  const isNeeded = ({ key, type }: InputDef) =>
+    type === 'number' || (readKeys.has(key) && (type === 'select' || revealsRequiredInput(key)));
+  return unknownInputDefs.filter(isNeeded).map(({ key }) => key);
 }
 
 /**
  * Takes valid inputs of which any may be absent. Returns the keys that the amount needs: each
- * absent required number, and each absent choice that the formula reads. Returns the estimate when
- * there are none, or when the known inputs already exclude the scheme.
+ * absent required number, and each absent choice that the formula reads, except a yes/no input
+ * that `runFormula` can try both ways. Returns the estimate when there are none, or when the known
+ * inputs already exclude the scheme.
  */
 export function calculatePartialEstimate(request: EstimateRequest): PartialEstimate {
   const missingKeys = findMissingKeys(request);

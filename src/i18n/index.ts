@@ -12,6 +12,7 @@ export { loadSchemeIndex, matchesState, searchSchemes } from './search';
 export { createEstimateSnapshot, getSnapshotSchemeName, localizeSnapshot } from './snapshot';
 export {
   getInputLabel,
+  getOfficialName,
   getOptionLabel,
   getSchemeName,
   getSchemeText,

@@ -61,25 +61,34 @@ function scoreEntry({ names, keywords }: SchemeEntry, spellings: string[]): numb
   return scoreTerm(names, spellings) * NAME_WEIGHT + scoreTerm(keywords, spellings);
 }
 
-/** Returns the schemes that match `query` in any language, best first. A blank query has none. */
-export function searchSchemes(query: string): Scheme[] {
+/**
+ * Returns the schemes that match `query` in any language, best first. A blank query has none.
+ * `skipsUnknownWords` ignores each word that no scheme has, such as "list" or "2027".
+ */
+export function searchSchemes(query: string, { skipsUnknownWords = false } = {}): Scheme[] {
   const words = splitSearchWords(query);
   if (words.length === 0) return [];
   const { entries, fillerWords } = loadSchemeIndex();
   const contentWords = removeFillerWords(words, fillerWords);
-  const terms = words.map((word) => ({
-    spellings: getSpellings(word),
-    isRequired: contentWords.includes(word),
-  }));
+  const spellingsByWord = words.map(getSpellings);
   const joinedSpellings = getSpellings(words.join(''));
+  const scoredEntries = entries.map((entry) => ({
+    scheme: entry.scheme,
+    wordScores: spellingsByWord.map((spellings) => scoreEntry(entry, spellings)),
+    joinedScore: scoreEntry(entry, joinedSpellings) * words.length,
+  }));
+  const isSkipped = (index: number) =>
+    skipsUnknownWords && !scoredEntries.some(({ wordScores }) => wordScores[index]);
+  const requiredIndexes = words.flatMap((word, index) =>
+    contentWords.includes(word) && !isSkipped(index) ? index : [],
+  );
 
-  return entries
-    .map((entry) => {
-      const wordScores = terms.map(({ spellings }) => scoreEntry(entry, spellings));
-      const hasAllWords = terms.every(({ isRequired }, index) => !isRequired || wordScores[index]);
-      const wordScore = hasAllWords ? wordScores.reduce((total, score) => total + score) : 0;
-      const joinedScore = scoreEntry(entry, joinedSpellings) * words.length;
-      return { scheme: entry.scheme, score: wordScore + joinedScore };
+  return scoredEntries
+    .map(({ scheme, wordScores, joinedScore }) => {
+      const isMatch =
+        requiredIndexes.length > 0 && requiredIndexes.every((index) => wordScores[index]);
+      const wordScore = isMatch ? wordScores.reduce((total, score) => total + score) : 0;
+      return { scheme, score: wordScore + joinedScore };
     })
     .filter(({ score }) => score > 0)
     .sort((left, right) => right.score - left.score)

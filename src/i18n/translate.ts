@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { mapEstimateMessages, type Estimate, type EstimateResult, type Message } from '../engine';
 import type { Scheme } from '../rules';
+import { normalizeSearchText } from '../text/searchText';
 
 type SchemeTextList = 'limits' | 'warnings' | 'eligibilityNotes' | 'applicationSteps';
 
@@ -30,6 +31,14 @@ export function getSchemeText(t: TFunction, scheme: Scheme, path: string): strin
 
 export function getSchemeName(t: TFunction, scheme: Scheme): string {
   return getSchemeText(t, scheme, 'name');
+}
+
+/** The official name, followed by its short name unless it already contains it. */
+export function getOfficialName(t: TFunction, scheme: Scheme): string {
+  const officialName = getSchemeText(t, scheme, 'officialName');
+  const shortName = getSchemeText(t, scheme, 'shortName');
+  const isRedundant = normalizeSearchText(officialName).includes(normalizeSearchText(shortName));
+  return isRedundant ? officialName : `${officialName} (${shortName})`;
 }
 
 export function getInputLabel(t: TFunction, scheme: Scheme, inputKey: string): string {

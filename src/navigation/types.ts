@@ -25,7 +25,12 @@ export type StackParamList = {
     /** The saved estimate that is being recalculated. */
     previousEstimateId?: string;
   };
-  Result: EstimateAnswers & { schemeId: string; previousEstimateId?: string };
+  Result: EstimateAnswers & {
+    schemeId: string;
+    previousEstimateId?: string;
+    /** The answers belong to the finder, so edits go to its form. */
+    isFromFinder?: boolean;
+  };
   Finder: undefined;
   FinderTopic: { topicId: string };
   FinderMatches: undefined;

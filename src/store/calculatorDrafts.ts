@@ -21,7 +21,11 @@ export interface NumberDraft {
 /** A field's content: a yes/no answer, a select's option, a number as typed, or null for "Not sure". */
 export type Draft = boolean | string | NumberDraft | null;
 
-export type FieldError = InputError | { code: 'invalid' | 'ambiguous' | 'unknownBigha' };
+export type FieldError =
+  InputError | { code: 'invalid' | 'ambiguous' | 'unknownBigha' | 'unscaled' };
+
+/** A rupee amount above 0 and below this was meant in thousands, lakhs or crores. */
+const MIN_PLAIN_AMOUNT_INR = 100;
 
 /** What decides the size of a bigha. */
 export interface LandContext {
@@ -31,6 +35,10 @@ export interface LandContext {
 
 export function isNumberDraft(draft: Draft | undefined): draft is NumberDraft {
   return typeof draft === 'object' && draft !== null;
+}
+
+export function isUnscaledAmount(amountInr: number): boolean {
+  return amountInr > 0 && amountInr < MIN_PLAIN_AMOUNT_INR;
 }
 
 export function createDraft(input: InputDef, value: InputValue): Draft {
@@ -47,6 +55,10 @@ function parseDraft(
   const { text, landUnit = 'hectare' } = draft;
   const parsed = parseNumberInput(text, landUnit === 'hectare' ? input.unit : landUnit);
   if ('error' in parsed) return parsed.error === 'empty' ? {} : { error: { code: parsed.error } };
+  // An income of 5.5 is within its range, and would pass an income limit that 5.5 lakh fails.
+  if (input.unit === '₹' && input.min === 0 && isUnscaledAmount(parsed.value)) {
+    return { ...parsed, error: { code: 'unscaled' } };
+  }
   if (landUnit === 'hectare') return parsed;
   const hectaresPerUnit = getHectaresPerUnit(landUnit, landContext);
   if (hectaresPerUnit === null) return { error: { code: 'unknownBigha' } };

@@ -12,7 +12,9 @@ export interface CalculatorFormState extends FormContent, ReturnType<typeof pars
   /** The field to scroll to. Each request is a new object, so that a repeat scrolls again. */
   revealRequest: { key: string } | null;
   setDraft(key: string, draft: Draft): void;
-  setLandContext(changes: Partial<LandContext>): void;
+  /** A change of State discards the size of a bigha, which is local. */
+  setStateCode(stateCode: string | null): void;
+  setBighasPerAcre(bighasPerAcre: number | null): void;
   /** Sets the given answers. A field that already has its answer keeps its text and unit. */
   applyInputs(inputs: Inputs): void;
   revealField(key: string): void;
@@ -24,7 +26,7 @@ export type CalculatorForm = StoreApi<CalculatorFormState>;
 export function createCalculatorForm(
   inputDefs: readonly InputDef[],
   initialInputs: Inputs,
-  landContext: LandContext,
+  initialStateCode: string | null,
 ): CalculatorForm {
   const parseContent = (content: FormContent) => ({
     ...content,
@@ -32,11 +34,17 @@ export function createCalculatorForm(
   });
 
   const form = createStore<CalculatorFormState>((set) => ({
-    ...parseContent({ ...landContext, drafts: {} }),
+    ...parseContent({ stateCode: initialStateCode, bighasPerAcre: null, drafts: {} }),
     revealRequest: null,
     setDraft: (key, draft) =>
       set((state) => parseContent({ ...state, drafts: { ...state.drafts, [key]: draft } })),
-    setLandContext: (changes) => set((state) => parseContent({ ...state, ...changes })),
+    setStateCode: (stateCode) =>
+      set((state) =>
+        stateCode === state.stateCode
+          ? state
+          : parseContent({ ...state, stateCode, bighasPerAcre: null }),
+      ),
+    setBighasPerAcre: (bighasPerAcre) => set((state) => parseContent({ ...state, bighasPerAcre })),
     applyInputs: (inputs) =>
       set((state) => {
         const drafts = { ...state.drafts };

@@ -24,12 +24,7 @@ const FinderContext = createContext<FinderStore | null>(null);
 /** Shares one session between the finder's screens. */
 export function FinderProvider({ children }: { children: ReactNode }) {
   const { preferences } = useStores();
-  const [store] = useState(() =>
-    createFinderStore(() => {
-      const { stateCode, bighasPerAcre } = preferences.getState();
-      return { stateCode, bighasPerAcre };
-    }),
-  );
+  const [store] = useState(() => createFinderStore(() => preferences.getState().stateCode));
   return <FinderContext value={store}>{children}</FinderContext>;
 }
 

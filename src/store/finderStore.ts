@@ -2,7 +2,6 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { FinderAnswers } from '../engine/finder';
 import { SCHEMES, type InputDef } from '../rules';
-import type { LandContext } from './calculatorDrafts';
 import {
   createCalculatorForm,
   type CalculatorForm,
@@ -43,11 +42,11 @@ export function getFinderAnswers({
   );
 }
 
-/** Held in memory only. `getInitialLandContext` supplies the State that each session starts with. */
-export function createFinderStore(getInitialLandContext: () => LandContext): FinderStore {
+/** Held in memory only. `getInitialStateCode` supplies the State that each session starts with. */
+export function createFinderStore(getInitialStateCode: () => string | null): FinderStore {
   const createSession = () => ({
     situationIds: [],
-    form: createCalculatorForm(listInputDefs(), {}, getInitialLandContext()),
+    form: createCalculatorForm(listInputDefs(), {}, getInitialStateCode()),
   });
   return createStore<FinderState>((set) => ({
     ...createSession(),

@@ -17,7 +17,6 @@ const preferencesSchema = v.object({
   installId: nullableString,
   language: nullableString,
   landUnit: v.fallback(v.picklist(LAND_UNITS), 'hectare'),
-  bighasPerAcre: v.fallback(v.nullable(v.pipe(v.number(), v.gtValue(0))), null),
 });
 
 export function createPreferencesStore(services: Services): StoreApi<PreferencesState> {

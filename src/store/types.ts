@@ -10,8 +10,6 @@ export interface Preferences {
   /** Null follows the phone's language. */
   language: string | null;
   landUnit: LandUnit;
-  /** The user's own bigha, where the State has no preset. */
-  bighasPerAcre: number | null;
 }
 
 export interface PreferencesState extends Preferences {

@@ -5,6 +5,8 @@ import { renderApp } from '../renderApp';
 
 test.each([
   ['pmkisan', 'Farmer income support'],
+  ['pm awas list 2027', 'Rural housing'],
+  ['I need a house', 'Rural housing'],
   ['bijli', 'Rooftop solar'],
   ['फसल बीमा', 'Crop insurance'],
 ])('searching Home for %s finds %s', async (query, schemeName) => {

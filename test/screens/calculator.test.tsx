@@ -6,6 +6,7 @@ import {
   fillCalculator,
   getQuestion,
   openCalculator,
+  openScheme,
   pressButton,
   returnToHome,
   runCalculator,
@@ -34,6 +35,8 @@ describe('number fields', () => {
     ['crop-loan-interest', 'cropLoanInr', '2,50', /could mean two amounts/],
     ['crop-loan-interest', 'cropLoanInr', '12abc', /not an amount/],
     ['crop-loan-interest', 'cropLoanInr', '999', /between ₹1,000 and ₹50,00,000/],
+    ['urban-housing', 'annualFamilyIncomeInr', '5.5', /in thousands or lakhs/],
+    ['crop-insurance', 'insuredAreaHectares', '2 acre', /choose its unit/],
     ['rooftop-solar', 'capacityKw', '2.3', /2 and 2.5/],
     ['rooftop-solar', 'capacityKw', '1+2', /not a number/],
   ])('%s rejects %s typed as %s with its cause', async (schemeId, key, text, expectedError) => {
@@ -112,6 +115,17 @@ describe('the form', () => {
     await pressButton('1 answer is still needed');
 
     expect(screen.getByText('Answer this to get an estimate')).toBeOnTheScreen();
+  });
+
+  test('a double tap on "Calculate my benefit" does not skip the questions', async () => {
+    await renderApp();
+    await openScheme('farmer-income-support');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Calculate my benefit' }));
+    await advanceTime(150);
+    await pressButton('Estimate');
+
+    expect(screen.queryByTestId('amount')).toBeNull();
   });
 
   test('an invalid value in a hidden field does not block Estimate', async () => {

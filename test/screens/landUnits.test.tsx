@@ -79,3 +79,13 @@ test('leaving a State with a preset bigha blocks Estimate until the size is give
 
   expect(screen.getByRole('button', { name: 'Estimate' })).toBeDisabled();
 });
+
+test("one State's bigha is not used in another", async () => {
+  await renderApp({ stateCode: 'UP' });
+  await enterArea(8, 'Bigha');
+  await typeText('How many bighas make an acre there?', '1.6');
+
+  await chooseState(/Change State/, 'Uttarakhand');
+
+  expect(screen.getByLabelText('How many bighas make an acre there?')).toHaveDisplayValue('');
+});

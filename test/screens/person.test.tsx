@@ -42,13 +42,13 @@ describe('totals', () => {
     expect(screen.getByText('Earlier estimates')).toBeOnTheScreen();
   });
 
-  it('treat a recalculated estimate as the newest', async () => {
+  it('still leave out an earlier estimate after it is recalculated', async () => {
     await openSummary([createSolarSnapshot(3), createSolarSnapshot(2)]);
     await pressButton(/₹78,000/);
     await pressButton('Recalculate with current rules');
     await pressButton('Replace saved estimate');
     while (!queryButton('Print or PDF')) await pressButton('Back');
-    expect(getTotal('One time')).toHaveTextContent(/₹78,000$/);
+    expect(getTotal('One time')).toHaveTextContent(/₹60,000$/);
   });
 
   it('omit a scheme whose period has ended since saving', async () => {
@@ -198,5 +198,34 @@ describe('sharing and printing', () => {
     printer.printHtml = () => Promise.reject(new Error('No print service'));
     await pressButton('Print or PDF');
     expect(screen.getByText(/^Printing could not start/)).toBeOnTheScreen();
+  });
+});
+
+describe('renaming from a saved estimate', () => {
+  it("moves the ticks with a person's only estimate", async () => {
+    const services = await openSummary([FARMING]);
+    await toggleDocument(/Aadhaar/);
+    await pressButton(/₹6,000/);
+    await pressButton('Rename');
+    await typeText('Label (optional)', 'Ramu Yadav');
+    await pressButton('Save label');
+
+    await restartApp(services);
+    await openPerson('Ramu Yadav');
+
+    expect(getDocument(/Aadhaar/)).toBeChecked();
+  });
+});
+
+describe('the shared summary', () => {
+  it('says when a scheme is unavailable', async () => {
+    const services = await openSummary([HOUSING]);
+    services.rulesFlagsSource.flags.disabledSchemeIds = ['rural-housing'];
+    await restartApp(services);
+    await openPerson('Ramu');
+
+    await pressButton('Share');
+
+    expect(services.textSharer.sharedTexts[0]).toContain('Temporarily unavailable');
   });
 });

@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { RULES_VERSION } from '../../src/rules';
-import { chooseState, getQuestion, pressButton, pressRadio, runCalculator } from '../appActions';
+import {
+  chooseState,
+  fillCalculator,
+  getQuestion,
+  pressButton,
+  pressRadio,
+  runCalculator,
+} from '../appActions';
 import { advanceTime, renderApp } from '../renderApp';
 
 const MILLISECONDS_PER_DAY = 86_400_000;
@@ -111,6 +118,23 @@ describe('what to do next', () => {
 
     expect(screen.getByRole('button', { name: /^Crop loan interest/ })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Crop insurance/ })).toBeNull();
+  });
+
+  test('a related scheme remembers the answer that ruled the first one out', async () => {
+    await renderApp({ stateCode: 'UP' });
+    await runCalculator('farmer-income-support', { paysIncomeTax: true });
+    await pressButton(/^Drip and sprinkler/);
+
+    await fillCalculator('micro-irrigation', {
+      irrigationCostInr: 100000,
+      landHoldingHectares: 1,
+      irrigatedAreaHectares: 1,
+      hasRecentIrrigationSubsidy: true,
+    });
+    await pressButton('Estimate');
+
+    expect(screen.getByText('These may still fit')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Farmer income support/ })).toBeNull();
   });
 });
 

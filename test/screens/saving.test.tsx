@@ -4,6 +4,7 @@ import { RULES_VERSION } from '../../src/rules';
 import {
   fillCalculator,
   pressButton,
+  pressRadio,
   returnToHome,
   runCalculator,
   saveResult,
@@ -134,6 +135,16 @@ describe('a saved estimate from older rules', () => {
     await restartApp(services);
 
     expect(screen.getByText('₹40,000')).toBeOnTheScreen();
+  });
+
+  test('a changed answer is not presented as a change of rules', async () => {
+    await renderApp({ estimates: [createOutdatedEstimate()] });
+    await pressButton('Our roof');
+    await pressButton('Recalculate with current rules');
+
+    await pressRadio('1 kW: ₹30,000');
+
+    expect(screen.getByText('With your new answers')).toBeOnTheScreen();
   });
 
   test('replacing stores the new amount under the same label', async () => {

@@ -30,7 +30,6 @@ interface BighaSizeFieldProps {
 
 function BighaSizeField({ form, onFocusChange }: BighaSizeFieldProps) {
   const { t } = useTranslation();
-  const updatePreferences = usePreferences((state) => state.updatePreferences);
   const bighasPerAcre = useStore(form, (state) => state.bighasPerAcre);
   const [typedText, setTypedText] = useState('');
   // A form's hectare fields share one bigha size, which another of them may have changed.
@@ -40,10 +39,8 @@ function BighaSizeField({ form, onFocusChange }: BighaSizeFieldProps) {
   const hasError = text !== '' && bighasPerAcre === null;
 
   const changeText = (newText: string) => {
-    const changes = { bighasPerAcre: parseBighasPerAcre(newText) };
     setTypedText(newText);
-    form.getState().setLandContext(changes);
-    updatePreferences(changes);
+    form.getState().setBighasPerAcre(parseBighasPerAcre(newText));
   };
 
   return (
@@ -82,7 +79,7 @@ export default function LandUnitControls({
 }: LandUnitControlsProps) {
   const { t } = useTranslation();
   const updatePreferences = usePreferences((state) => state.updatePreferences);
-  const isBighaPreset = useStore(form, (state) => hasPresetBigha(state.stateCode));
+  const stateCode = useStore(form, (state) => state.stateCode);
 
   const changeUnit = (newUnit: LandUnit) => {
     form.getState().setDraft(input.key, { text, landUnit: newUnit });
@@ -97,8 +94,8 @@ export default function LandUnitControls({
         value={landUnit}
         onChange={changeUnit}
       />
-      {landUnit === 'bigha' && !isBighaPreset && (
-        <BighaSizeField form={form} onFocusChange={onFocusChange} />
+      {landUnit === 'bigha' && !hasPresetBigha(stateCode) && (
+        <BighaSizeField key={stateCode} form={form} onFocusChange={onFocusChange} />
       )}
     </>
   );

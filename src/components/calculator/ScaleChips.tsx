@@ -3,12 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { RUPEE_SCALES } from '../../i18n';
 import type { InputDef } from '../../rules';
+import { isUnscaledAmount } from '../../store/calculatorDrafts';
 import { formatNumber } from '../../text/numbers';
 import { spacing } from '../../theme';
 import Chip from '../ui/Chip';
-
-/** From here up, the user is typing the whole amount. */
-const MAX_SCALED_VALUE = 100;
 
 interface ScaleChipsProps {
   /** Its range decides which scales are offered. */
@@ -26,7 +24,7 @@ export default function ScaleChips({ input, value, onSelect }: ScaleChipsProps) 
   const scales = RUPEE_SCALES.filter(
     ({ sizeInr }) => value * sizeInr >= min && value * sizeInr <= max,
   );
-  if (value === 0 || value >= MAX_SCALED_VALUE || scales.length === 0) return null;
+  if (!isUnscaledAmount(value) || scales.length === 0) return null;
   return (
     <View style={styles.row}>
       {scales.map(({ name, sizeInr }) => (

@@ -26,9 +26,12 @@ export function describeFieldError(
     case 'required':
       return t('calculator.requiredError');
     case 'invalid':
+      if (input.unit === 'hectares') return t('calculator.invalidAreaError');
       return isMoney ? t('calculator.invalidRupeesError') : t('calculator.invalidError');
     case 'ambiguous':
       return isMoney ? t('calculator.ambiguousRupeesError') : t('calculator.ambiguousError');
+    case 'unscaled':
+      return t('calculator.unscaledError');
     case 'unknownBigha':
       return t('calculator.unknownBighaError');
     case 'range':

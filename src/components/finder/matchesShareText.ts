@@ -1,13 +1,19 @@
 import type { TFunction } from 'i18next';
 
 import { hasEstimate, type EstimatedMatch, type FinderMatches } from '../../engine/finder';
-import { getSchemeName, translateMessage } from '../../i18n';
+import { getSchemeName, localizeEstimate, translateMessage } from '../../i18n';
 import type { Scheme } from '../../rules';
 import { formatBulletList, formatNoticeLines, joinParagraphs } from '../../text/chatMessage';
-import { getAmountLine, getSourceLine, getStatusLine, getTitleLine } from '../result/estimateLines';
+import {
+  getAmountLine,
+  getExtraLines,
+  getPeriodLine,
+  getSourceLine,
+  getStatusLine,
+  getTitleLine,
+} from '../result/estimateLines';
 import { getStateText } from '../result/resultText';
 import { describeTotals } from '../schemes/describeTotals';
-import { getPeriodText } from '../schemes/getPeriodText';
 import { createBenefitItems } from './finderText';
 
 interface ShareContext {
@@ -18,11 +24,13 @@ interface ShareContext {
 }
 
 function describeMatch(t: TFunction, { scheme, estimate }: EstimatedMatch, currentDate: string) {
+  const result = localizeEstimate(t, estimate);
   return [
     getTitleLine(t, scheme),
-    getAmountLine(t, estimate),
-    getStatusLine(t, estimate),
-    ...formatNoticeLines([getPeriodText(t, scheme, currentDate)]),
+    getAmountLine(t, result),
+    ...getExtraLines(result),
+    getStatusLine(t, result),
+    ...formatNoticeLines([result.warnings[0], getPeriodLine(t, scheme, result, currentDate)]),
     getSourceLine(t, scheme),
   ];
 }

@@ -16,7 +16,7 @@ interface SearchResultsProps {
 
 export default function SearchResults({ query, onClearQuery }: SearchResultsProps) {
   const { t } = useTranslation();
-  const schemes = searchSchemes(query);
+  const schemes = searchSchemes(query, { skipsUnknownWords: true });
   const title =
     schemes.length > 0 ? t('schemes.matchCount', { count: schemes.length }) : t('schemes.noMatch');
   useAnnouncement(title);

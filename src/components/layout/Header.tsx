@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { contentColumn, spacing } from '../../theme';
+import { contentColumn, MIN_TOUCH_SIZE, spacing } from '../../theme';
 import IconButton from '../ui/IconButton';
 
 interface HeaderProps {
@@ -31,6 +31,7 @@ export default function Header({ leading, children }: HeaderProps) {
 const styles = StyleSheet.create({
   header: {
     ...contentColumn,
+    minHeight: spacing.md + MIN_TOUCH_SIZE + spacing.sm,
     paddingTop: spacing.md,
     paddingBottom: spacing.sm,
     flexDirection: 'row',

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, contentColumn, spacing } from '../../theme';
 import ScrollColumn from '../ui/ScrollColumn';
+import { useIsTapGuardActive } from '../ui/useIsTapGuardActive';
 import Footer from './Footer';
 
 interface ScreenProps {
@@ -25,6 +26,7 @@ export function useScrollContentStyle(hasFooter: boolean) {
 
 export default function Screen({ header, footer, isList = false, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
+  const isTapGuardActive = useIsTapGuardActive();
   const contentStyle = useScrollContentStyle(Boolean(footer));
   const insetStyle = {
     paddingTop: insets.top,
@@ -32,7 +34,10 @@ export default function Screen({ header, footer, isList = false, children }: Scr
     paddingRight: insets.right,
   };
   return (
-    <View style={[styles.screen, insetStyle]}>
+    <View
+      pointerEvents={isTapGuardActive ? 'box-only' : 'auto'}
+      style={[styles.screen, insetStyle]}
+    >
       {header}
       {isList ? children : <ScrollColumn style={contentStyle}>{children}</ScrollColumn>}
       {footer && <Footer>{footer}</Footer>}

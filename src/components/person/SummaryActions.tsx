@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../services/ServicesContext';
-import { useLatestRulesVersion } from '../../store';
+import { useLatestRulesVersion, useRulesFlags } from '../../store';
 import ShareButton from '../result/ShareButton';
 import Button from '../ui/Button';
 import ButtonRow from '../ui/ButtonRow';
@@ -18,8 +18,10 @@ export default function SummaryActions({ summary }: { summary: PersonSummary }) 
   const { printer } = useServices();
   const currentDate = useCurrentDate();
   const latestRulesVersion = useLatestRulesVersion();
+  const disabledSchemeIds = useRulesFlags((flags) => flags.disabledSchemeIds);
 
-  const createReport = () => createPersonReport(t, summary, { currentDate, latestRulesVersion });
+  const createReport = () =>
+    createPersonReport(t, summary, { currentDate, latestRulesVersion, disabledSchemeIds });
   const printReport = () =>
     printer
       .printHtml(buildPrintHtml(t, createReport(), i18n.language))

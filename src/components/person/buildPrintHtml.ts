@@ -57,6 +57,7 @@ function renderEstimate(estimate: PersonReport['estimates'][number]): string {
       <div class="aside">
         ${renderText('p', estimate.amountCaption, 'secondary')}
         ${renderText('p', estimate.amount, 'amount')}
+        ${estimate.extras.map((text) => renderText('p', text)).join('')}
       </div>
     </div>
     ${estimate.notices.map((notice) => renderText('p', notice)).join('')}

@@ -2,8 +2,14 @@ import type { TFunction } from 'i18next';
 
 import { formatAmountWithPeriod, localizeSnapshot } from '../../i18n';
 import { findScheme } from '../../rules';
-import type { SavedEstimate } from '../../store';
-import { getPeriodLine, getSourceLine, getStatusLine, getTitleLine } from '../result/estimateLines';
+import { isSchemeAvailable, type SavedEstimate } from '../../store';
+import {
+  getExtraLines,
+  getPeriodLine,
+  getSourceLine,
+  getStatusLine,
+  getTitleLine,
+} from '../result/estimateLines';
 import { getAmountCaption, getSavedOnText, getStateText } from '../result/resultText';
 import { describeTotals } from '../schemes/describeTotals';
 import type { PersonSummary } from './summarizePerson';
@@ -11,6 +17,7 @@ import type { PersonSummary } from './summarizePerson';
 interface ReportContext {
   currentDate: string;
   latestRulesVersion: string;
+  disabledSchemeIds: string[];
 }
 
 function describeEstimate(t: TFunction, savedEstimate: SavedEstimate, context: ReportContext) {
@@ -19,6 +26,7 @@ function describeEstimate(t: TFunction, savedEstimate: SavedEstimate, context: R
   const notices = [
     result.exclusionReasons[0] ?? result.warnings[0],
     scheme && getPeriodLine(t, scheme, result, context.currentDate),
+    scheme && !isSchemeAvailable(scheme, context.disabledSchemeIds) && t('schemes.unavailable'),
     !scheme && t('result.schemeRemoved'),
     savedEstimate.rulesVersion < context.latestRulesVersion && t('result.rulesChanged'),
   ];
@@ -27,6 +35,7 @@ function describeEstimate(t: TFunction, savedEstimate: SavedEstimate, context: R
     origin: `${getStateText(t, savedEstimate.stateCode)} · ${getSavedOnText(t, savedEstimate)}`,
     amountCaption: getAmountCaption(t, result),
     amount: formatAmountWithPeriod(t, result),
+    extras: getExtraLines(result),
     status: getStatusLine(t, result),
     notices: notices.flatMap((notice) => notice || []),
     source: scheme && getSourceLine(t, scheme),

@@ -14,14 +14,17 @@ export function buildPersonShareText(t: TFunction, report: PersonReport): string
       ...report.totals.map(({ label, amount }) => `${label}: ${amount}`),
       ...report.omissions,
     ]),
-    ...report.estimates.map(({ title, origin, amountCaption, amount, status, notices, source }) => [
-      title,
-      origin,
-      `${amountCaption}: ${amount}`,
-      status,
-      ...formatNoticeLines(notices),
-      ...(source ? [source] : []),
-    ]),
+    ...report.estimates.map(
+      ({ title, origin, amountCaption, amount, extras, status, notices, source }) => [
+        title,
+        origin,
+        `${amountCaption}: ${amount}`,
+        ...extras,
+        status,
+        ...formatNoticeLines(notices),
+        ...(source ? [source] : []),
+      ],
+    ),
     documentLines.length > 0 ? [t('saved.documents'), ...documentLines] : [],
     [t('common.unofficialEstimate')],
   ]);

@@ -28,7 +28,7 @@ function partitionByScheme(estimates: readonly SavedEstimate[]) {
   const newestBySchemeId = new Map<string, SavedEstimate>();
   for (const estimate of estimates) {
     const newest = newestBySchemeId.get(estimate.schemeId);
-    if (!newest || estimate.updatedAt > newest.updatedAt) {
+    if (!newest || estimate.createdAt > newest.createdAt) {
       newestBySchemeId.set(estimate.schemeId, estimate);
     }
   }

@@ -11,10 +11,16 @@ interface ComparisonCardProps {
   savedResult: EstimateResult;
   /** Under the current rules. */
   newResult: EstimateResult;
+  /** The difference may come from the user's edits and not from the rules. */
+  haveAnswersChanged: boolean;
 }
 
 /** A saved amount beside its recalculation. */
-export default function ComparisonCard({ savedResult, newResult }: ComparisonCardProps) {
+export default function ComparisonCard({
+  savedResult,
+  newResult,
+  haveAnswersChanged,
+}: ComparisonCardProps) {
   const { t } = useTranslation();
   const savedAmount = formatAmountWithPeriod(t, savedResult);
   const newAmount = formatAmountWithPeriod(t, newResult);
@@ -22,7 +28,10 @@ export default function ComparisonCard({ savedResult, newResult }: ComparisonCar
   return (
     <Notice tone="info" icon="refresh" title={title}>
       <ValueRow label={t('result.savedAmount')} value={savedAmount} />
-      <ValueRow label={t('result.newAmount')} value={newAmount} />
+      <ValueRow
+        label={haveAnswersChanged ? t('result.amountWithNewAnswers') : t('result.newAmount')}
+        value={newAmount}
+      />
       <AppText variant="caption">{t('result.keptUntilReplaced')}</AppText>
     </Notice>
   );

@@ -4,6 +4,7 @@ import type { TFunction } from 'i18next';
 import type { EstimateResult } from '../../engine';
 import { formatAmountWithPeriod, getSchemeName, getSchemeText } from '../../i18n';
 import type { Scheme } from '../../rules';
+import { formatRupees } from '../../text/numbers';
 import { getPeriodText } from '../schemes/getPeriodText';
 import { getAmountCaption } from './resultText';
 
@@ -17,6 +18,13 @@ export function getAmountLine(
   result: Pick<EstimateResult, 'amountInr' | 'amountPeriod' | 'isUpperBound'>,
 ): string {
   return `${getAmountCaption(t, result)}: ${formatAmountWithPeriod(t, result)}`;
+}
+
+/** The benefits that the amount card shows beside the amount, such as a State group's extra. */
+export function getExtraLines({ additionalBenefits }: EstimateResult): string[] {
+  return additionalBenefits
+    .filter(({ isHighlighted }) => isHighlighted)
+    .map(({ label, amountInr = 0 }) => `+ ${label}: ${formatRupees(amountInr)}`);
 }
 
 export function getStatusLine(

@@ -26,7 +26,8 @@ export function getRequestSummary(
   const stateText = getStateText(t, state?.code ?? null);
   const mainInput = scheme.inputs.find(({ key }) => key === scheme.chartInputKey);
   const value = mainInput && inputs[mainInput.key];
-  if (!mainInput || value === undefined) return stateText;
+  // A rupee input beside the title would read as the benefit.
+  if (!mainInput || mainInput.unit === '₹' || value === undefined) return stateText;
   return `${stateText} · ${formatInputValue(t, scheme, mainInput, value)}`;
 }
 

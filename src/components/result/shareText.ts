@@ -7,6 +7,7 @@ import { formatBulletList, formatNoticeLines, joinParagraphs } from '../../text/
 import { formatRupees } from '../../text/numbers';
 import {
   getAmountLine,
+  getExtraLines,
   getPeriodLine,
   getSourceLine,
   getStatusLine,
@@ -27,22 +28,13 @@ export function buildShareText(
     scheme && getPeriodLine(t, scheme, result, currentDate),
     haveRulesChanged && t('result.rulesChanged'),
   ];
-  const highlightedBenefits = result.additionalBenefits.filter(
-    ({ isHighlighted }) => isHighlighted,
-  );
 
   return joinParagraphs([
     [
       scheme ? getTitleLine(t, scheme) : schemeName,
       t('result.shareState', { state: getStateText(t, snapshot.stateCode) }),
     ],
-    [
-      getAmountLine(t, result),
-      ...highlightedBenefits.map(
-        ({ label, amountInr = 0 }) => `+ ${label}: ${formatRupees(amountInr)}`,
-      ),
-      getStatusLine(t, result),
-    ],
+    [getAmountLine(t, result), ...getExtraLines(result), getStatusLine(t, result)],
     formatBulletList(t('result.why'), result.exclusionReasons),
     formatBulletList(
       t('result.breakdown'),

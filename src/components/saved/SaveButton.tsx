@@ -2,7 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../services/ServicesContext';
-import { useSavedEstimates, type EstimateSnapshot } from '../../store';
+import { useStores, type EstimateSnapshot } from '../../store';
+import { getPersonKey } from '../../text/label';
+import { groupByPerson } from '../person/groupByPerson';
 import Button from '../ui/Button';
 import { showToast } from '../ui/ToastHost';
 import LabelSheet from './LabelSheet';
@@ -12,6 +14,8 @@ interface SaveButtonProps {
   title: string;
   /** Saved together under one label. */
   snapshots: EstimateSnapshot[];
+  /** Unlikely results. Each is saved only to supersede the person's earlier estimate of its scheme. */
+  unlikelySnapshots?: EstimateSnapshot[];
 }
 
 function serializeRequests(snapshots: EstimateSnapshot[]): string {
@@ -21,17 +25,22 @@ function serializeRequests(snapshots: EstimateSnapshot[]): string {
 }
 
 /** Asks for a label and saves. It then reads "Saved" until the answers change. */
-export default function SaveButton({ title, snapshots }: SaveButtonProps) {
+export default function SaveButton({ title, snapshots, unlikelySnapshots = [] }: SaveButtonProps) {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const saveEstimates = useSavedEstimates((state) => state.saveEstimates);
+  const { savedEstimates } = useStores();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [savedRequests, setSavedRequests] = useState<string | null>(null);
   const requests = serializeRequests(snapshots);
   const isSaved = savedRequests === requests;
 
   const saveSnapshots = async (label: string | null) => {
-    const outcome = await saveEstimates(snapshots, label);
+    const { estimates, saveEstimates } = savedEstimates.getState();
+    const person = groupByPerson(estimates).get(getPersonKey(label ?? ''));
+    const supersedingSnapshots = unlikelySnapshots.filter(({ schemeId }) =>
+      person?.estimates.some((saved) => saved.schemeId === schemeId),
+    );
+    const outcome = await saveEstimates([...snapshots, ...supersedingSnapshots], label);
     if (outcome === 'written') {
       setSavedRequests(requests);
       haptics.playLightImpact();

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSavedEstimates, type SavedEstimate } from '../../store';
+import type { SavedEstimate } from '../../store';
+import { useRelabeling } from '../person/useRelabeling';
 import Card from '../ui/Card';
 import Divider from '../ui/Divider';
 import ListRow from '../ui/ListRow';
@@ -17,11 +18,12 @@ interface SavedEstimateActionsProps {
 
 /** Rename and delete, for people who do not find the swipe gesture. */
 export default function SavedEstimateActions({
-  savedEstimate: { id, label },
+  savedEstimate,
   onDeleted,
 }: SavedEstimateActionsProps) {
   const { t } = useTranslation();
-  const relabelEstimates = useSavedEstimates((state) => state.relabelEstimates);
+  const { id, label } = savedEstimate;
+  const { relabel } = useRelabeling([savedEstimate]);
   const deleteEstimate = useDeleteEstimate();
   const [isRenaming, setIsRenaming] = useState(false);
 
@@ -49,7 +51,7 @@ export default function SavedEstimateActions({
           title={t('result.rename')}
           actionTitle={t('result.saveLabel')}
           initialLabel={label ?? ''}
-          onSubmit={(newLabel) => relabelEstimates([id], newLabel)}
+          onSubmit={relabel}
           onClose={() => setIsRenaming(false)}
         />
       )}

@@ -5,7 +5,12 @@ import type { PressableProps } from 'react-native';
 
 import { formatRelativeDate, getSchemeText, getSnapshotSchemeName } from '../../i18n';
 import { findScheme } from '../../rules';
-import { useHaveRulesChanged, type SavedEstimate } from '../../store';
+import {
+  isSchemeAvailable,
+  useHaveRulesChanged,
+  useRulesFlags,
+  type SavedEstimate,
+} from '../../store';
 import EligibilityBadge from '../result/EligibilityBadge';
 import BenefitRow from '../schemes/BenefitRow';
 import Badge from '../ui/Badge';
@@ -31,6 +36,9 @@ function SavedEstimateRow({
   const { id, label, schemeId, result, rulesVersion, updatedAt } = savedEstimate;
   const haveRulesChanged = useHaveRulesChanged(rulesVersion);
   const scheme = findScheme(schemeId);
+  const isUnavailable = useRulesFlags(
+    (flags) => scheme !== undefined && !isSchemeAvailable(scheme, flags.disabledSchemeIds),
+  );
   const schemeName = getSnapshotSchemeName(t, savedEstimate);
   const shortName = scheme ? getSchemeText(t, scheme, 'shortName') : schemeName;
   const date = formatRelativeDate(t, updatedAt, useCurrentDate());
@@ -46,6 +54,9 @@ function SavedEstimateRow({
     >
       {result.eligibility === 'unlikely' && <EligibilityBadge eligibility="unlikely" />}
       {haveRulesChanged && <Badge tone="warning" icon="refresh" text={t('result.rulesChanged')} />}
+      {isUnavailable && (
+        <Badge tone="negative" icon="pause-circle-outline" text={t('schemes.unavailable')} />
+      )}
     </BenefitRow>
   );
 }

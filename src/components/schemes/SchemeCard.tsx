@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { getSchemeName, getSchemeText } from '../../i18n';
+import { getOfficialName, getSchemeName, getSchemeText } from '../../i18n';
 import type { Scheme } from '../../rules';
 import { useIsSchemeAvailable } from '../../store';
 import { pressedStyles, spacing } from '../../theme';
@@ -27,7 +27,7 @@ export default function SchemeCard({ scheme }: { scheme: Scheme }) {
         <View style={styles.names}>
           <AppText variant="heading">{getSchemeName(t, scheme)}</AppText>
           <AppText variant="caption" color="textSecondary">
-            {getSchemeText(t, scheme, 'officialName')}
+            {getOfficialName(t, scheme)}
           </AppText>
         </View>
         <Icon name="chevron-forward" size={22} />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getSchemeName, getSchemeText } from '../../i18n';
+import { getOfficialName, getSchemeName } from '../../i18n';
 import type { Scheme } from '../../rules';
 import PageTitle from '../layout/PageTitle';
 import CategoryThumbnail from './CategoryThumbnail';
@@ -12,7 +12,7 @@ export default function SchemeTitle({ scheme }: { scheme: Scheme }) {
     <PageTitle
       leading={<CategoryThumbnail category={scheme.category} />}
       title={getSchemeName(t, scheme)}
-      subtitle={getSchemeText(t, scheme, 'officialName')}
+      subtitle={getOfficialName(t, scheme)}
     />
   );
 }

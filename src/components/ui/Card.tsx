@@ -21,7 +21,7 @@ export default function Card({
   ...viewProps
 }: CardProps) {
   return (
-    <View style={[cardStyle, variantStyles[variant], style]} {...viewProps}>
+    <View style={[styles.card, variantStyles[variant], style]} {...viewProps}>
       {title !== undefined && (
         <AppText variant="heading" role="heading" aria-level={2}>
           {title}
@@ -32,14 +32,18 @@ export default function Card({
   );
 }
 
+const styles = StyleSheet.create({
+  card: {
+    ...outlines.regular,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    padding: spacing.lg,
+    gap: spacing.sm,
+  },
+});
+
 /** For a pressable that looks like a plain card. */
-export const cardStyle = {
-  ...outlines.regular,
-  borderRadius: radii.card,
-  backgroundColor: colors.surface,
-  padding: spacing.lg,
-  gap: spacing.sm,
-} as const;
+export const cardStyle = styles.card;
 
 const variantStyles = StyleSheet.create({
   plain: {},

@@ -8,6 +8,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { Extrapolation, interpolate, useAnimatedStyle } from 'react-native-reanimated';
 
 import { colors, outlines, radii, spacing } from '../../theme';
+import { useIsTapGuardActive } from './useIsTapGuardActive';
 
 // These replace the library's parts, whose accessibility labels are fixed English text.
 
@@ -16,15 +17,20 @@ const BACKDROP_OPACITY = 0.55;
 export function SheetBackdrop({ animatedIndex, style }: BottomSheetBackdropProps) {
   const { t } = useTranslation();
   const { close } = useBottomSheet();
+  const isTapGuardActive = useIsTapGuardActive();
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(animatedIndex.get(), [-1, 0], [0, BACKDROP_OPACITY], Extrapolation.CLAMP),
   }));
+  // The second tap of a double tap lands here while the sheet is still opening.
+  const closeIfOpened = () => {
+    if (!isTapGuardActive) close();
+  };
   return (
     <Animated.View style={[style, styles.backdrop, fadeStyle]}>
       <Pressable
         role="button"
         aria-label={t('common.close')}
-        onPress={() => close()}
+        onPress={closeIfOpened}
         style={StyleSheet.absoluteFill}
       />
     </Animated.View>

@@ -10,7 +10,7 @@ import PageTitle from '../../components/layout/PageTitle';
 import Screen from '../../components/layout/Screen';
 import StateChip from '../../components/state/StateChip';
 import { getDefaultInputs } from '../../engine';
-import { getSchemeName, getSchemeText } from '../../i18n';
+import { getOfficialName, getSchemeName } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { getScheme } from '../../rules';
 import { useServices } from '../../services/ServicesContext';
@@ -28,18 +28,17 @@ export default function CalculatorScreen({ navigation, route }: ScreenProps<'Cal
 
   // A prefilled form takes no defaults: an answer that it lacks was "Not sure" or is a new question.
   const [form] = useState(() => {
-    const { stateCode, bighasPerAcre } = preferences.getState();
+    const { stateCode } = preferences.getState();
     const initial = prefill ?? { inputs: getDefaultInputs(scheme), stateCode };
-    const landContext = { stateCode: initial.stateCode, bighasPerAcre };
-    return createCalculatorForm(scheme.inputs, initial.inputs, landContext);
+    return createCalculatorForm(scheme.inputs, initial.inputs, initial.stateCode);
   });
   const stateCode = useStore(form, (state) => state.stateCode);
 
   // "Edit inputs" returns here with the answers of the Result, which may have changed there.
   useEffect(() => {
     if (!prefill) return;
-    const { setLandContext, applyInputs, revealField } = form.getState();
-    setLandContext({ stateCode: prefill.stateCode });
+    const { setStateCode, applyInputs, revealField } = form.getState();
+    setStateCode(prefill.stateCode);
     applyInputs(prefill.inputs);
     if (revealedInputKey) revealField(revealedInputKey);
   }, [form, prefill, revealedInputKey]);
@@ -49,7 +48,11 @@ export default function CalculatorScreen({ navigation, route }: ScreenProps<'Cal
   const showResult = () => {
     Keyboard.dismiss();
     haptics.playLightImpact();
-    const { inputs } = form.getState();
+    // Answers to other schemes' questions go along, so that a related scheme remembers them.
+    const otherEntries = Object.entries(prefill?.inputs ?? {}).filter(
+      ([key]) => !scheme.inputs.some((input) => input.key === key),
+    );
+    const inputs = { ...Object.fromEntries(otherEntries), ...form.getState().inputs };
     navigation.navigate('Result', { schemeId, inputs, stateCode, previousEstimateId });
   };
 
@@ -60,16 +63,13 @@ export default function CalculatorScreen({ navigation, route }: ScreenProps<'Cal
           <StateChip
             isForOneEstimate
             stateCode={stateCode}
-            onChange={(newCode) => form.getState().setLandContext({ stateCode: newCode })}
+            onChange={form.getState().setStateCode}
           />
         </Header>
       }
       footer={<SubmitFooter form={form} title={t('calculator.estimate')} onSubmit={showResult} />}
     >
-      <PageTitle
-        title={getSchemeName(t, scheme)}
-        subtitle={getSchemeText(t, scheme, 'officialName')}
-      />
+      <PageTitle title={getSchemeName(t, scheme)} subtitle={getOfficialName(t, scheme)} />
       <FieldList form={form} scheme={scheme} />
     </Screen>
   );

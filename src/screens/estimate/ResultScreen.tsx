@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
 
 import Footnote from '../../components/layout/Footnote';
 import Header from '../../components/layout/Header';
@@ -12,7 +13,7 @@ import ExplanationCards from '../../components/result/ExplanationCards';
 import LowConfidenceNotice from '../../components/result/LowConfidenceNotice';
 import ReadAloudButton from '../../components/result/ReadAloudButton';
 import RelatedSchemesCard from '../../components/result/RelatedSchemesCard';
-import ReplaceButton from '../../components/result/ReplaceButton';
+import ReplaceActions from '../../components/result/ReplaceActions';
 import { buildSpokenText, getRequestSummary } from '../../components/result/resultText';
 import ShareButton from '../../components/result/ShareButton';
 import { buildShareText } from '../../components/result/shareText';
@@ -26,7 +27,7 @@ import Chip from '../../components/ui/Chip';
 import { useAnnouncement } from '../../components/ui/useAnnouncement';
 import { useCurrentDate } from '../../components/useCurrentDate';
 import { createEstimateSnapshot } from '../../i18n';
-import type { ScreenProps } from '../../navigation/types';
+import type { EstimateAnswers, ScreenProps } from '../../navigation/types';
 import { findState, getScheme } from '../../rules';
 import {
   useIsSchemeAvailable,
@@ -36,9 +37,13 @@ import {
 } from '../../store';
 import UnavailableScreen from '../schemes/UnavailableScreen';
 
+function haveAnswersChanged(saved: EstimateAnswers, current: EstimateAnswers): boolean {
+  return saved.stateCode !== current.stateCode || !shallow(saved.inputs, current.inputs);
+}
+
 function CalculatedResult({ navigation, route }: ScreenProps<'Result'>) {
   const { t } = useTranslation();
-  const { schemeId, inputs, stateCode, previousEstimateId } = route.params;
+  const { schemeId, inputs, stateCode, previousEstimateId, isFromFinder } = route.params;
   const scheme = getScheme(schemeId);
   const currentDate = useCurrentDate();
   const haveRulesChanged = useIsUpdateAvailable();
@@ -56,6 +61,11 @@ function CalculatedResult({ navigation, route }: ScreenProps<'Result'>) {
   const trackThisEstimate = useEffectEvent(() => trackEstimate(scheme, stateCode));
   useEffect(() => trackThisEstimate(), []);
 
+  const editFinderAnswers = () =>
+    navigation.replace('FinderFollowUp', {
+      schemeId,
+      pendingKeys: scheme.inputs.map(({ key }) => key),
+    });
   const editInputs = (revealedInputKey?: string) =>
     navigation.popTo('Calculator', {
       schemeId,
@@ -68,18 +78,20 @@ function CalculatedResult({ navigation, route }: ScreenProps<'Result'>) {
     <Screen
       header={
         <Header>
-          <Chip icon="create-outline" title={t('result.editInputs')} onPress={() => editInputs()} />
+          <Chip
+            icon="create-outline"
+            title={t('result.editInputs')}
+            onPress={isFromFinder ? editFinderAnswers : () => editInputs()}
+          />
           <ReadAloudButton text={spokenText} />
         </Header>
       }
       footer={
         previousEstimate ? (
-          <ReplaceButton
+          <ReplaceActions
             estimateId={previousEstimate.id}
             snapshot={snapshot}
-            onReplaced={() =>
-              navigation.popTo('SavedEstimate', { estimateId: previousEstimate.id })
-            }
+            onDone={() => navigation.popTo('SavedEstimate', { estimateId: previousEstimate.id })}
           />
         ) : (
           <ButtonRow>
@@ -93,7 +105,11 @@ function CalculatedResult({ navigation, route }: ScreenProps<'Result'>) {
     >
       <PageTitle title={schemeName} subtitle={getRequestSummary(t, request)} />
       {previousEstimate && (
-        <ComparisonCard savedResult={previousEstimate.result} newResult={result} />
+        <ComparisonCard
+          savedResult={previousEstimate.result}
+          newResult={result}
+          haveAnswersChanged={haveAnswersChanged(previousEstimate, snapshot)}
+        />
       )}
       <AmountCard result={result} />
       {!result.hasPeriodEnded && <PeriodBadge scheme={scheme} />}

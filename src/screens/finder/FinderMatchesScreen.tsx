@@ -24,7 +24,7 @@ import EmptyState from '../../components/ui/EmptyState';
 import Notice from '../../components/ui/Notice';
 import { useAnnouncement } from '../../components/ui/useAnnouncement';
 import { useCurrentDate } from '../../components/useCurrentDate';
-import { findMatches, hasEstimate, type Match } from '../../engine/finder';
+import { findMatches, hasEstimate, type EstimatedMatch, type Match } from '../../engine/finder';
 import { createEstimateSnapshot, getSchemeName } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import type { Scheme } from '../../rules';
@@ -54,15 +54,15 @@ export default function FinderMatchesScreen({ navigation }: ScreenProps<'FinderM
   const candidates = [...open, ...ended];
   const estimatedMatches = candidates.filter(hasEstimate);
   const pendingMatches = open.filter((match) => !hasEstimate(match));
-  const snapshots = estimatedMatches.map(({ scheme, estimate }) =>
-    createEstimateSnapshot(t, { scheme, state, inputs, currentDate }, estimate),
-  );
+  const createSnapshot = ({ scheme, estimate }: EstimatedMatch) =>
+    createEstimateSnapshot(t, { scheme, state, inputs, currentDate }, estimate);
+  const snapshots = estimatedMatches.map(createSnapshot);
   const title = getTitle(t, candidates);
   useAnnouncement(isFocused ? title : null);
 
   // The Result receives every answer, so that its related schemes are not ones already ruled out.
   const openResult = (scheme: Scheme) =>
-    navigation.navigate('Result', { schemeId: scheme.id, inputs, stateCode });
+    navigation.navigate('Result', { schemeId: scheme.id, inputs, stateCode, isFromFinder: true });
   const editAnswers = () => navigation.popTo('Finder');
   const restartFinder = () => {
     editAnswers();
@@ -86,7 +86,11 @@ export default function FinderMatchesScreen({ navigation }: ScreenProps<'FinderM
       footer={
         snapshots.length > 0 && (
           <ButtonRow>
-            <SaveButton title={t('finder.saveAll')} snapshots={snapshots} />
+            <SaveButton
+              title={t('finder.saveAll')}
+              snapshots={snapshots}
+              unlikelySnapshots={unlikely.map(createSnapshot)}
+            />
             <ShareButton getText={getShareText} />
           </ButtonRow>
         )

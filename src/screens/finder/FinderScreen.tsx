@@ -42,11 +42,7 @@ export default function FinderScreen() {
       }
     >
       <PageTitle title={t('finder.situationsTitle')} subtitle={t('finder.situationsHint')} />
-      <StateChip
-        isForOneEstimate
-        stateCode={stateCode}
-        onChange={(newCode) => form.getState().setLandContext({ stateCode: newCode })}
-      />
+      <StateChip isForOneEstimate stateCode={stateCode} onChange={form.getState().setStateCode} />
       {SITUATIONS.map((situation) => (
         <SituationOption
           key={situation.id}

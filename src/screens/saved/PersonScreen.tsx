@@ -34,8 +34,7 @@ export default function PersonScreen({ navigation, route }: ScreenProps<'Person'
     );
   }
 
-  const peopleByKey = groupByPerson(estimates);
-  const person = peopleByKey.get(personKey);
+  const person = groupByPerson(estimates).get(personKey);
   if (!person) {
     return (
       <Screen header={<Header />}>
@@ -73,7 +72,6 @@ export default function PersonScreen({ navigation, route }: ScreenProps<'Person'
       {isRenaming && (
         <RenamePersonSheet
           person={person}
-          peopleByKey={peopleByKey}
           onRenamed={showRenamedPerson}
           onClose={() => setIsRenaming(false)}
         />

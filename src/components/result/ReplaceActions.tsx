@@ -7,16 +7,17 @@ import Button from '../ui/Button';
 import ErrorText from '../ui/ErrorText';
 import { showToast } from '../ui/ToastHost';
 
-interface ReplaceButtonProps {
+interface ReplaceActionsProps {
   /** The saved estimate to overwrite. */
   estimateId: string;
   /** The new content of the saved estimate. */
   snapshot: EstimateSnapshot;
-  /** Called after the write has finished. */
-  onReplaced: () => void;
+  /** Called after the write has finished, or when the user keeps the saved estimate. */
+  onDone: () => void;
 }
 
-export default function ReplaceButton({ estimateId, snapshot, onReplaced }: ReplaceButtonProps) {
+/** "Keep" comes last, where "Recalculate" was, so that a repeated tap overwrites nothing. */
+export default function ReplaceActions({ estimateId, snapshot, onDone }: ReplaceActionsProps) {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const replaceEstimate = useSavedEstimates((state) => state.replaceEstimate);
@@ -30,13 +31,14 @@ export default function ReplaceButton({ estimateId, snapshot, onReplaced }: Repl
     }
     haptics.playLightImpact();
     showToast({ text: t('result.replaced') });
-    onReplaced();
+    onDone();
   };
 
   return (
     <>
       {status === 'failed' && <ErrorText text={t('result.writeFailed')} />}
       <Button title={t('result.replace')} disabled={status === 'pending'} onPress={replaceRecord} />
+      <Button variant="secondary" title={t('result.keepSaved')} onPress={onDone} />
     </>
   );
 }
