@@ -5,6 +5,7 @@ import type { Page } from 'playwright-core';
 const OUTPUT_DIRECTORY = path.join(__dirname, 'output');
 /** Longer than any of the app's animations. */
 const ANIMATION_DELAY_MS = 600;
+const LAYOUT_DELAY_MS = 150;
 const MAX_VIEWPORT_HEIGHT = 8000;
 
 /** Returns the largest height that a scroll view hides. */
@@ -37,5 +38,7 @@ export async function captureScreenshot(page: Page, name: string, { isFullHeight
   const outputPath = path.join(OUTPUT_DIRECTORY, `${name}.png`);
   await page.screenshot({ path: outputPath });
   await page.setViewportSize(viewport);
+  // The app lays itself out again after a resize.
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
   return outputPath;
 }

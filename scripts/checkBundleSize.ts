@@ -6,7 +6,7 @@ import { statSync } from 'node:fs';
 import { readProductionExport } from './productionExport';
 
 /** Hermes bytecode plus assets. */
-const BUDGET_BYTES = 4_800_000;
+const BUDGET_BYTES = 4_600_000;
 const TABLE_ROW_COUNT = 25;
 
 /** Returns the npm package of `sourcePath`, or its directory in src/. */
