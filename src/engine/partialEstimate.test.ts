@@ -67,6 +67,17 @@ describe('an unknown yes/no input that changes the amount', () => {
   });
 });
 
+test('a yes/no input is missing when one answer changes the amount and the other excludes', () => {
+  const result = runPartialEstimate('education-loan-interest', {
+    educationLoanInr: 500_000,
+    studentFamilyIncomeInr: 300_000,
+    courseYears: 4,
+    isManagementQuota: true,
+  });
+
+  expect(result).toEqual({ missingKeys: ['isTechnicalCourse'] });
+});
+
 test('a hidden input is not missing', () => {
   expect(runPartialEstimate('rooftop-solar', { capacityKw: 2 })).toEqual({
     missingKeys: ['hasEarlierSolarSubsidy'],

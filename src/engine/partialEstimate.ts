@@ -40,10 +40,12 @@ function findMissingKeys(request: EstimateRequest): string[] {
   const unknownInputDefs = getUnknownInputDefs(scheme, inputs);
   if (unknownInputDefs.length === 0 || isExcluded(scheme, state, inputs)) return [];
   const readKeys = findChoiceKeysRead({ ...request, inputs });
-  const revealsRequiredInput = (key: string) =>
-    scheme.inputs.some(({ required, visibleWhen }) => required && visibleWhen?.key === key);
+  // Both answers have an amount unless one of them reveals a required input or excludes the scheme.
+  const canTryBothAnswers = (key: string) =>
+    !scheme.inputs.some(({ required, visibleWhen }) => required && visibleWhen?.key === key) &&
+    ![false, true].some((answer) => isExcluded(scheme, state, { ...inputs, [key]: answer }));
   const isNeeded = ({ key, type }: InputDef) =>
-    type === 'number' || (readKeys.has(key) && (type === 'select' || revealsRequiredInput(key)));
+    type === 'number' || (readKeys.has(key) && (type === 'select' || !canTryBothAnswers(key)));
   return unknownInputDefs.filter(isNeeded).map(({ key }) => key);
 }
 

@@ -10,12 +10,14 @@ export function useRelabeling(estimates: readonly SavedEstimate[]) {
   const { t } = useTranslation();
   const { savedEstimates, checklists } = useStores();
   const oldKey = getPersonKey(estimates[0]?.label ?? '');
-  const hasPerson = (personKey: string) =>
-    groupByPerson(savedEstimates.getState().estimates).has(personKey);
+  const findPerson = (personKey: string) =>
+    groupByPerson(savedEstimates.getState().estimates).get(personKey);
 
   const getMergeWarning = (label: string) => {
     const newKey = getPersonKey(label);
-    return newKey !== oldKey && hasPerson(newKey) ? t('saved.mergeWarning') : null;
+    const isWholePerson = findPerson(oldKey)?.estimates.length === estimates.length;
+    const isMerge = isWholePerson && newKey !== oldKey && findPerson(newKey) !== undefined;
+    return isMerge ? t('saved.mergeWarning') : null;
   };
 
   /** Calls `onRelabeled` once the labels are written, before the ticks move. */
@@ -25,7 +27,7 @@ export function useRelabeling(estimates: readonly SavedEstimate[]) {
     if (outcome !== 'written') return outcome;
     onRelabeled?.();
 
-    const isPersonGone = savedEstimates.getState().status === 'ready' && !hasPerson(oldKey);
+    const isPersonGone = savedEstimates.getState().status === 'ready' && !findPerson(oldKey);
     if (label !== null && isPersonGone) {
       const moveOutcome = await checklists.getState().movePerson(oldKey, getPersonKey(label));
       if (moveOutcome !== 'written') showToast({ text: t('saved.ticksNotMoved') });

@@ -23,7 +23,7 @@ export default function SavedEstimateActions({
 }: SavedEstimateActionsProps) {
   const { t } = useTranslation();
   const { id, label } = savedEstimate;
-  const { relabel } = useRelabeling([savedEstimate]);
+  const { getMergeWarning, relabel } = useRelabeling([savedEstimate]);
   const deleteEstimate = useDeleteEstimate();
   const [isRenaming, setIsRenaming] = useState(false);
 
@@ -51,6 +51,7 @@ export default function SavedEstimateActions({
           title={t('result.rename')}
           actionTitle={t('result.saveLabel')}
           initialLabel={label ?? ''}
+          getWarning={getMergeWarning}
           onSubmit={relabel}
           onClose={() => setIsRenaming(false)}
         />

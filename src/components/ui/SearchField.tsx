@@ -6,7 +6,7 @@ import Icon from './Icon';
 import TextField from './TextField';
 
 /** A placeholder cannot wrap, so it stops growing before it would be cut off. */
-const MAX_FONT_SCALE = 1.2;
+const MAX_FONT_SCALE = 1.1;
 
 interface SearchFieldProps {
   /** The accessible name. */

@@ -26,6 +26,7 @@ import ButtonRow from '../../components/ui/ButtonRow';
 import Chip from '../../components/ui/Chip';
 import { useAnnouncement } from '../../components/ui/useAnnouncement';
 import { useCurrentDate } from '../../components/useCurrentDate';
+import { getNotOfferedReason } from '../../engine';
 import { createEstimateSnapshot } from '../../i18n';
 import type { EstimateAnswers, ScreenProps } from '../../navigation/types';
 import { findState, getScheme } from '../../rules';
@@ -61,6 +62,8 @@ function CalculatedResult({ navigation, route }: ScreenProps<'Result'>) {
   const trackThisEstimate = useEffectEvent(() => trackEstimate(scheme, stateCode));
   useEffect(() => trackThisEstimate(), []);
 
+  // The finder asks nothing for a scheme that does not run in the State.
+  const hasFinderQuestions = isFromFinder && !getNotOfferedReason(scheme, request.state);
   const editFinderAnswers = () =>
     navigation.replace('FinderFollowUp', {
       schemeId,
@@ -81,7 +84,7 @@ function CalculatedResult({ navigation, route }: ScreenProps<'Result'>) {
           <Chip
             icon="create-outline"
             title={t('result.editInputs')}
-            onPress={isFromFinder ? editFinderAnswers : () => editInputs()}
+            onPress={hasFinderQuestions ? editFinderAnswers : () => editInputs()}
           />
           <ReadAloudButton text={spokenText} />
         </Header>
