@@ -1,6 +1,7 @@
 import type { Scheme, State } from '../rules';
 import { createFormulaContext, type FormulaResult } from './formula';
 import { getFormula } from './formulas';
+import { getUnknownInputDefs } from './inputs';
 import { sumAmounts } from './money';
 import type { Inputs, Message } from './types';
 
@@ -17,14 +18,17 @@ function pickLowerResult(first: FormulaResult, second: FormulaResult): FormulaRe
 
 /** Runs the scheme's formula. An absent yes/no input that it reads is tried with both answers. */
 export function runFormula(scheme: Scheme, state: State | null, inputs: Inputs): FormulaResult {
+  const formula = getFormula(scheme.formulaId);
   const context = createFormulaContext(scheme, state, inputs);
+  if (getUnknownInputDefs(scheme, inputs).length === 0) return formula(context);
+
   const absentKeys: string[] = [];
   const getBoolean = (key: string) => {
     if (inputs[key] !== undefined) return context.getBoolean(key);
     absentKeys.push(key);
     return false;
   };
-  const result = getFormula(scheme.formulaId)({ ...context, getBoolean });
+  const result = formula({ ...context, getBoolean });
 
   const [absentKey] = absentKeys;
   if (absentKey === undefined) return result;
