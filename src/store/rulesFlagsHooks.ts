@@ -13,8 +13,11 @@ export function isSchemeAvailable(scheme: Scheme, disabledSchemeIds: string[]): 
   return scheme.enabled && !disabledSchemeIds.includes(scheme.id);
 }
 
-export function useIsSchemeAvailable(scheme: Scheme): boolean {
-  return useRulesFlags((flags) => isSchemeAvailable(scheme, flags.disabledSchemeIds));
+/** False for undefined, which is a saved estimate's scheme that has left the pack. */
+export function useIsSchemeAvailable(scheme: Scheme | undefined): boolean {
+  return useRulesFlags(
+    (flags) => scheme !== undefined && isSchemeAvailable(scheme, flags.disabledSchemeIds),
+  );
 }
 
 /** The newer of the bundled pack's version and the remote one. */

@@ -17,7 +17,7 @@ interface RenamePersonSheetProps {
 /** Relabels all of a person's estimates, and moves their ticks to the new label. */
 export default function RenamePersonSheet({ person, onRenamed, onClose }: RenamePersonSheetProps) {
   const { t } = useTranslation();
-  const { getMergeWarning, relabel } = useRelabeling(person.estimates);
+  const { getMergeWarning, applyLabel } = useRelabeling(person.estimates);
   return (
     <LabelSheet
       title={t('saved.renamePerson')}
@@ -25,7 +25,7 @@ export default function RenamePersonSheet({ person, onRenamed, onClose }: Rename
       initialLabel={person.label}
       isLabelRequired
       getWarning={getMergeWarning}
-      onSubmit={(label) => relabel(label, () => onRenamed(getPersonKey(label ?? '')))}
+      onSubmit={(label) => applyLabel(label, () => onRenamed(getPersonKey(label ?? '')))}
       onClose={onClose}
     />
   );

@@ -41,3 +41,9 @@ export function groupByPerson(estimates: readonly SavedEstimate[]): Map<string, 
   }
   return peopleByKey;
 }
+
+/** Returns one person's estimates without grouping the others. The empty key is no person. */
+export function filterByPerson(estimates: readonly SavedEstimate[], personKey: string) {
+  if (personKey === '') return [];
+  return estimates.filter((estimate) => getEstimatePersonKey(estimate) === personKey);
+}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/ServicesContext';
 import { useStores, type EstimateSnapshot } from '../../store';
 import { getPersonKey } from '../../text/label';
-import { groupByPerson } from '../person/groupByPerson';
+import { filterByPerson } from '../person/groupByPerson';
 import Button from '../ui/Button';
 import { showToast } from '../ui/ToastHost';
 import LabelSheet from './LabelSheet';
@@ -15,7 +15,7 @@ interface SaveButtonProps {
   /** Saved together under one label. */
   snapshots: EstimateSnapshot[];
   /** Unlikely results. Each is saved only to supersede the person's earlier estimate of its scheme. */
-  unlikelySnapshots?: EstimateSnapshot[];
+  getUnlikelySnapshots?: () => EstimateSnapshot[];
 }
 
 function serializeRequests(snapshots: EstimateSnapshot[]): string {
@@ -25,7 +25,7 @@ function serializeRequests(snapshots: EstimateSnapshot[]): string {
 }
 
 /** Asks for a label and saves. It then reads "Saved" until the answers change. */
-export default function SaveButton({ title, snapshots, unlikelySnapshots = [] }: SaveButtonProps) {
+export default function SaveButton({ title, snapshots, getUnlikelySnapshots }: SaveButtonProps) {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { savedEstimates } = useStores();
@@ -36,9 +36,10 @@ export default function SaveButton({ title, snapshots, unlikelySnapshots = [] }:
 
   const saveSnapshots = async (label: string | null) => {
     const { estimates, saveEstimates } = savedEstimates.getState();
-    const person = groupByPerson(estimates).get(getPersonKey(label ?? ''));
+    const personEstimates = filterByPerson(estimates, getPersonKey(label ?? ''));
+    const unlikelySnapshots = getUnlikelySnapshots?.() ?? [];
     const supersedingSnapshots = unlikelySnapshots.filter(({ schemeId }) =>
-      person?.estimates.some((saved) => saved.schemeId === schemeId),
+      personEstimates.some((saved) => saved.schemeId === schemeId),
     );
     const outcome = await saveEstimates([...snapshots, ...supersedingSnapshots], label);
     if (outcome === 'written') {

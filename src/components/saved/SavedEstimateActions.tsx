@@ -23,7 +23,7 @@ export default function SavedEstimateActions({
 }: SavedEstimateActionsProps) {
   const { t } = useTranslation();
   const { id, label } = savedEstimate;
-  const { getMergeWarning, relabel } = useRelabeling([savedEstimate]);
+  const { getMergeWarning, applyLabel } = useRelabeling([savedEstimate]);
   const deleteEstimate = useDeleteEstimate();
   const [isRenaming, setIsRenaming] = useState(false);
 
@@ -52,7 +52,7 @@ export default function SavedEstimateActions({
           actionTitle={t('result.saveLabel')}
           initialLabel={label ?? ''}
           getWarning={getMergeWarning}
-          onSubmit={relabel}
+          onSubmit={applyLabel}
           onClose={() => setIsRenaming(false)}
         />
       )}

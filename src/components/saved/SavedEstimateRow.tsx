@@ -5,12 +5,7 @@ import type { PressableProps } from 'react-native';
 
 import { formatRelativeDate, getSchemeText, getSnapshotSchemeName } from '../../i18n';
 import { findScheme } from '../../rules';
-import {
-  isSchemeAvailable,
-  useHaveRulesChanged,
-  useRulesFlags,
-  type SavedEstimate,
-} from '../../store';
+import { useHaveRulesChanged, useIsSchemeAvailable, type SavedEstimate } from '../../store';
 import EligibilityBadge from '../result/EligibilityBadge';
 import BenefitRow from '../schemes/BenefitRow';
 import Badge from '../ui/Badge';
@@ -36,9 +31,7 @@ function SavedEstimateRow({
   const { id, label, schemeId, result, rulesVersion, updatedAt } = savedEstimate;
   const haveRulesChanged = useHaveRulesChanged(rulesVersion);
   const scheme = findScheme(schemeId);
-  const isUnavailable = useRulesFlags(
-    (flags) => scheme !== undefined && !isSchemeAvailable(scheme, flags.disabledSchemeIds),
-  );
+  const isAvailable = useIsSchemeAvailable(scheme);
   const schemeName = getSnapshotSchemeName(t, savedEstimate);
   const shortName = scheme ? getSchemeText(t, scheme, 'shortName') : schemeName;
   const date = formatRelativeDate(t, updatedAt, useCurrentDate());
@@ -54,7 +47,7 @@ function SavedEstimateRow({
     >
       {result.eligibility === 'unlikely' && <EligibilityBadge eligibility="unlikely" />}
       {haveRulesChanged && <Badge tone="warning" icon="refresh" text={t('result.rulesChanged')} />}
-      {isUnavailable && (
+      {scheme && !isAvailable && (
         <Badge tone="negative" icon="pause-circle-outline" text={t('schemes.unavailable')} />
       )}
     </BenefitRow>

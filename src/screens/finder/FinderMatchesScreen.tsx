@@ -89,7 +89,7 @@ export default function FinderMatchesScreen({ navigation }: ScreenProps<'FinderM
             <SaveButton
               title={t('finder.saveAll')}
               snapshots={snapshots}
-              unlikelySnapshots={unlikely.map(createSnapshot)}
+              getUnlikelySnapshots={() => unlikely.map(createSnapshot)}
             />
             <ShareButton getText={getShareText} />
           </ButtonRow>

@@ -23,10 +23,9 @@ import { localizeSnapshot } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { findScheme, type Scheme } from '../../rules';
 import {
-  isSchemeAvailable,
   useHaveRulesChanged,
+  useIsSchemeAvailable,
   useIsUpdateAvailable,
-  useRulesFlags,
   useSavedEstimates,
   type SavedEstimate,
 } from '../../store';
@@ -42,9 +41,7 @@ function SavedResult({ navigation, savedEstimate }: SavedResultProps) {
   const { id, schemeId, label, stateCode, rulesVersion } = savedEstimate;
   const currentDate = useCurrentDate();
   const scheme = findScheme(schemeId);
-  const isAvailable = useRulesFlags(
-    (state) => scheme !== undefined && isSchemeAvailable(scheme, state.disabledSchemeIds),
-  );
+  const isAvailable = useIsSchemeAvailable(scheme);
   const haveRulesChanged = useHaveRulesChanged(rulesVersion);
   const isUpdateAvailable = useIsUpdateAvailable();
   const { schemeName, result, answers } = localizeSnapshot(t, savedEstimate);
